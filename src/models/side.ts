@@ -1,0 +1,14 @@
+import * as z from 'zod';
+
+export const SIDES = ['me', 'opp'] as const;
+export const sideSchema = z.enum(SIDES);
+export type Side = z.infer<typeof sideSchema>;
+export type BySide<Value> = Record<Side, Value>;
+
+export const otherSide = (side: Side): Side => (side === 'me' ? 'opp' : 'me');
+
+export const bySide = <Value>(
+  valueOf: (side: Side) => Value,
+): BySide<Value> => ({me: valueOf('me'), opp: valueOf('opp')});
+
+export const bothSides = (count: BySide<number>) => count.me + count.opp;
