@@ -12,3 +12,10 @@ export const bySide = <Value>(
 ): BySide<Value> => ({me: valueOf('me'), opp: valueOf('opp')});
 
 export const bothSides = (count: BySide<number>) => count.me + count.opp;
+
+export const NIL_ALL: Readonly<BySide<number>> = {me: 0, opp: 0};
+
+export const plusOne = (
+  {me, opp}: BySide<number>,
+  side: Side,
+): BySide<number> => (side === 'me' ? {me: me + 1, opp} : {me, opp: opp + 1});
