@@ -1,0 +1,33 @@
+import type {HistoryEntry} from '../../models/digest';
+import type {Sport} from '../../models/sport';
+import type {WinLoss} from './rates';
+
+/** The matches that statistics count: finished ones, of one sport or (null) of all. */
+export const countedMatches = (
+  entries: readonly HistoryEntry[],
+  sport: Sport | null,
+) =>
+  entries.filter(
+    ({match}) =>
+      match.state === 'finished' && (sport === null || match.sport === sport),
+  );
+
+export function resultsOf(finished: readonly HistoryEntry[]): WinLoss {
+  const won = finished.filter(({match}) => match.winner === 'me').length;
+  return {won, lost: finished.length - won};
+}
+
+/** Groups keep the order of `entries`, and so do the entries in each. */
+export function groupEntries<Key>(
+  entries: readonly HistoryEntry[],
+  keyOf: (entry: HistoryEntry) => Key,
+) {
+  const groups = new Map<Key, [HistoryEntry, ...HistoryEntry[]]>();
+  for (const entry of entries) {
+    const key = keyOf(entry);
+    const group = groups.get(key);
+    if (group) group.push(entry);
+    else groups.set(key, [entry]);
+  }
+  return groups;
+}
