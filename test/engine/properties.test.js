@@ -35,15 +35,13 @@ const legalRules = sport =>
     .map(changes => ({...defaultRules(sport), ...changes}))
     .filter(rules => rulesSchema.safeParse(rules).success);
 
-const setups = fc
-  .constantFrom(...SPORT_IDS)
-  .chain(sport =>
-    fc.record({
-      sport: fc.constant(sport),
-      rules: legalRules(sport),
-      firstServer: side,
-    }),
-  );
+const setups = fc.constantFrom(...SPORT_IDS).chain(sport =>
+  fc.record({
+    sport: fc.constant(sport),
+    rules: legalRules(sport),
+    firstServer: side,
+  }),
+);
 
 /** Runs of level points and level games, so that deuces, caps and tiebreaks come up often. */
 const stretch = fc.oneof(
