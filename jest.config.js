@@ -1,3 +1,10 @@
+const transform = {
+  '\\.[jt]s$': [
+    'babel-jest',
+    {configFile: false, presets: ['module:@react-native/babel-preset']},
+  ],
+};
+
 module.exports = {
   projects: [
     {
@@ -5,13 +12,18 @@ module.exports = {
       testMatch: [
         '<rootDir>/test/{models,engine,storage,sync,store,utils,dev}/**/*.test.js',
       ],
-      transform: {
-        '\\.[jt]s$': [
-          'babel-jest',
-          {configFile: false, presets: ['module:@react-native/babel-preset']},
-        ],
-      },
+      transform,
       transformIgnorePatterns: ['node_modules/(?!uuid/)'],
+    },
+    {
+      displayName: 'native',
+      testMatch: ['<rootDir>/test/{platform,native}/**/*.test.js'],
+      // The libraries run their phone code, over fakes of their native modules.
+      haste: {defaultPlatform: 'native', platforms: ['native']},
+      transform,
+      transformIgnorePatterns: [
+        'node_modules/(?!.*react-native-(async-storage|haptic-feedback|keep-awake)/)',
+      ],
     },
   ],
 };
