@@ -1,0 +1,3 @@
+<resources>
+    <color name="ink">#16181B</color>
+</resources>

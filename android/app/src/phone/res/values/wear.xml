@@ -1,0 +1,8 @@
+<resources xmlns:tools="http://schemas.android.com/tools"
+    tools:keep="@array/android_wear_capabilities">
+
+    <string-array name="android_wear_capabilities" translatable="false">
+        <item>tapside_phone</item>
+    </string-array>
+    <string name="peer_capability" translatable="false">tapside_watch</string>
+</resources>
