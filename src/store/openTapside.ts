@@ -68,6 +68,7 @@ export async function openTapside(services: Services) {
     sync,
     notices,
     offersWorkout: services.workout !== undefined,
+    hasLink: services.link !== undefined,
 
     /** Reads the history, then starts to sync. Call it once, after the first screen is drawn. */
     catchUp: () => history.load().then(startSync).catch(reportFailure),

@@ -15,8 +15,8 @@ async function startWithWorkout(access = 'granted', overrides = {}) {
     overrides,
   );
   jest.spyOn(workout, 'start');
-  jest.spyOn(workout, 'stop');
   const device = await launch({workout});
+  jest.spyOn(workout, 'stop');
   await device.start('squash', {workoutOn: true, rules: {bestOf: 1}});
   await settle();
   return {device, workout};
@@ -103,6 +103,15 @@ test('a resumed match joins its workout again', async () => {
   expect(workout.start.mock.calls).toEqual(
     Array(2).fill([device.match.id, 'squash']),
   );
+});
+
+test('a workout that a kill left running after the match is stopped at launch', async () => {
+  const {device, workout} = await startWithWorkout();
+  workout.stop.mockImplementationOnce(never);
+  device.play(mine(11));
+  await settle();
+  await device.relaunch();
+  await expect(workout.stop()).rejects.toThrow('No workout is running');
 });
 
 test('a device without a workout service records none', async () => {

@@ -173,15 +173,16 @@ export function createLiveMatchStore(
       play(record => withMatch(record, {hintsOn}), get().undone),
 
     changeRules: ({rules, firstServer, pointsKept}) =>
-      play(record =>
-        withMatch(
+      play(record => {
+        settings.getState().rememberRules(record.match.sport, rules);
+        return withMatch(
           {
             ...cutTo(record, pointsKept),
             rules: {...rules, id: record.rules.id},
           },
           {firstServer},
-        ),
-      ),
+        );
+      }),
 
     saveUnfinished() {
       if (get().current?.record.points.length === 0) get().discard();
@@ -201,5 +202,6 @@ export function createLiveMatchStore(
 
   const interrupted = [...table.values()].at(-1);
   if (interrupted) open(unpackMatch(interrupted));
+  else context.recorder?.stopLeftover();
   return store;
 }

@@ -10,7 +10,7 @@ export function createWorkoutRecorder(
   service: WorkoutService,
   onHeartRate: (bpm: number | null) => void,
 ) {
-  let calls = Promise.resolve();
+  let calls: Promise<unknown> = Promise.resolve();
   let current: {revise: Revise; started: boolean} | null = null;
 
   function release() {
@@ -38,6 +38,11 @@ export function createWorkoutRecorder(
           revise(withWorkoutEnded);
         }
       });
+    },
+
+    /** A kill right after match point can leave the system recording with no match to show for it. */
+    stopLeftover() {
+      calls = calls.then(() => service.stop()).catch(() => {});
     },
 
     end(coveredSec: number) {
