@@ -17,8 +17,8 @@ const PURE_LAYERS = [
 ];
 const LAYERS = [
   ...PURE_LAYERS,
-  'utils',
   'assets',
+  'utils',
   'components',
   'hooks',
   'screens',

@@ -1,5 +1,11 @@
 import type {Config} from 'tailwindcss';
-import {FONTS, PALETTES, RADII, TYPE_SCALE} from './src/constants/tokens';
+import {
+  COLUMN_DP,
+  FONTS,
+  PALETTES,
+  RADII,
+  TYPE_SCALE,
+} from './src/constants/tokens';
 
 const mapValues = <From, To>(
   record: Record<string, From>,
@@ -32,6 +38,6 @@ export default {
     ]),
     spacing: Object.fromEntries(halfSteps.map(step => [step, `${step * 4}px`])),
     borderRadius: mapValues(RADII, radius => `${radius}px`),
-    extend: {maxWidth: {column: '450px'}},
+    extend: {maxWidth: {column: `${COLUMN_DP}px`}},
   },
 } satisfies Config;

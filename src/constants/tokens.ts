@@ -57,7 +57,6 @@ const dark: Palette = {
 const watch: Palette = {...dark, page: '#000000', soft: '#232529'};
 
 export const PALETTES = {light, dark, watch};
-export type PaletteName = keyof typeof PALETTES;
 
 export const FONTS = {
   regular: 'Poppins-Regular',
@@ -77,4 +76,10 @@ export const TYPE_SCALE = {
   hero: [48, 58],
 } as const;
 
-export const RADII = {none: 0, mark: 4, field: 16, card: 24, full: 9999};
+export const RADII = {none: 0, mark: 3, field: 16, card: 24, full: 9999};
+
+/** The phone's pages are one centred column, this wide at most. */
+export const COLUMN_DP = 450;
+
+/** The phone's floating tab bar. */
+export const DOCK = {height: 68, margin: 18};

@@ -1,10 +1,10 @@
 export {durationOf} from './duration';
 export type {Position} from './position';
 export {asPlayed, replay, replayEach} from './replay';
-export {previewRuleChange, type RuleChange} from './ruleChange';
+export {previewRuleChange} from './ruleChange';
 export {deciderTarget} from './scoring/rally';
-export {setsToWin, type Prize} from './scoring/score';
-export type {Serve} from './serve/serve';
-export {bannerOf, type Banner} from './stakes';
+export {setsToWin} from './scoring/score';
+export {bannerOf} from './stakes';
 export {digestOf} from './statistics/digest';
 export {timelineOf, type TimelineGame, type TimelineRally} from './timeline';
+export {momentumOf} from './statistics/momentum';

@@ -4,7 +4,6 @@ import type {Sport} from './sport';
 
 export const SCORE_LAYOUTS = ['sideBySide', 'stacked'] as const;
 const layoutSchema = z.enum(SCORE_LAYOUTS);
-export type ScoreLayout = z.infer<typeof layoutSchema>;
 
 export const preferencesSchema = z.object({
   phoneLayout: layoutSchema,

@@ -1,4 +1,4 @@
-import {digestOf, durationOf, timelineOf} from '../../src/engine';
+import {digestOf, durationOf, momentumOf, timelineOf} from '../../src/engine';
 import {matchOf, mine, winnersOf} from '../support/rallies';
 
 const {setup} = matchOf('tennis');
@@ -31,6 +31,21 @@ test('the timeline stops where the match was decided', () => {
     [0, 21],
     [1, 21],
   ]);
+});
+
+test('momentum follows my lead in rallies across sets', () => {
+  const games = timelineOf(
+    matchOf('squash').setup,
+    winnersOf('oo' + mine(11) + 'o'),
+  );
+  expect(momentumOf(games)).toEqual({
+    leads: [0, -1, -2, -1, 0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 8],
+    largest: {me: 9, opp: 2},
+    sets: [
+      {from: 0, rallies: 13},
+      {from: 13, rallies: 1},
+    ],
+  });
 });
 
 test('the digest counts serves, break points and streaks across games', () => {

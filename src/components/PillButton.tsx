@@ -1,0 +1,71 @@
+import {clsx} from 'clsx';
+import {View} from 'react-native';
+import {Icon, type IconName} from './Icon';
+import {Label, type Tone} from './Label';
+import {SetScores} from './score/SetScores';
+import {Tappable} from './Tappable';
+
+const VARIANTS = {
+  solid: {fill: 'bg-solid', tone: 'onSolid'},
+  lime: {fill: 'bg-me', tone: 'ink'},
+  soft: {fill: 'bg-soft', tone: 'strong'},
+  danger: {fill: 'bg-soft', tone: 'dangerText'},
+} satisfies Record<string, {fill: string; tone: Tone}>;
+
+export interface Action {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  /** The score that this action leads to. */
+  scores?: string[];
+  disabled?: boolean;
+}
+
+/** What a hook asks of the player. The watch shows it as a page, the phone as a sheet. */
+export interface Question {
+  title: string;
+  body: string;
+  answers: Action[];
+  cancel(): void;
+}
+
+export function PillButton({
+  label,
+  variant = 'solid',
+  icon,
+  scores,
+  className,
+  ...tappable
+}: Action & {className?: string}) {
+  const {fill, tone} = VARIANTS[variant];
+  return (
+    <Tappable
+      className={clsx(
+        'min-h-12 flex-row items-center justify-center gap-2 rounded-full px-4 py-1.5',
+        fill,
+        className,
+      )}
+      {...tappable}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <View className="shrink">
+        <Label
+          weight="semibold"
+          tone={tone}
+          size={variant === 'lime' ? 'heading' : 'body'}
+          className="text-center">
+          {label}
+        </Label>
+        {scores && (
+          <SetScores
+            scores={scores}
+            size="small"
+            weight="regular"
+            tone={tone}
+            centred
+          />
+        )}
+      </View>
+    </Tappable>
+  );
+}

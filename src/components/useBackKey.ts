@@ -1,0 +1,7 @@
+import {useEffect, useEffectEvent} from 'react';
+import {onBackKey} from './backKey';
+
+export function useBackKey(onBack: () => void) {
+  const goBack = useEffectEvent(onBack);
+  useEffect(() => onBackKey(() => goBack()), []);
+}

@@ -1,0 +1,34 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {AppState} from 'react-native';
+import type {Services} from '../services';
+import {openTapside, type Tapside} from '../store/openTapside';
+import {OpenTapside} from './useStores';
+
+/** Opens the stores over a device's services, and shows its children once the live match is known. */
+export function TapsideScope({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}) {
+  const [app, setApp] = useState<Tapside | null>(null);
+
+  useEffect(() => {
+    const opening = openTapside(services);
+    void opening.then(setApp);
+    return () => void opening.then(opened => opened.close());
+  }, [services]);
+
+  useEffect(() => {
+    if (!app) return;
+    const firstFrame = requestAnimationFrame(app.catchUp);
+    const foreground = AppState.addEventListener('change', app.retryWrites);
+    return () => {
+      cancelAnimationFrame(firstFrame);
+      foreground.remove();
+    };
+  }, [app]);
+
+  return app && <OpenTapside value={app}>{children}</OpenTapside>;
+}

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {useQuestion} from './useQuestion';
+import {useHistory} from './useStores';
+
+export function useDeleteMatch() {
+  const {t} = useTranslation();
+  const remove = useHistory(state => state.remove);
+  const {question, ask} = useQuestion();
+
+  const askToDelete = (id: string) =>
+    ask(t('history.deleteTitle'), t('history.deleteBody'), [
+      {
+        label: t('action.delete'),
+        variant: 'danger',
+        onPress: () => remove([id]),
+      },
+    ]);
+  return {question, askToDelete};
+}

@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Action, Question} from '../components/PillButton';
+
+export type Ask = (title: string, body: string, answers: Action[]) => void;
+
+/** One question at a time. Any answer closes it, and Cancel is always the last. */
+export function useQuestion(): {question: Question | null; ask: Ask} {
+  const {t} = useTranslation();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const cancel = () => setQuestion(null);
+
+  const closing = (answer: Action): Action => ({
+    ...answer,
+    onPress() {
+      cancel();
+      answer.onPress();
+    },
+  });
+
+  const ask: Ask = (title, body, answers) => {
+    // Where every answer destroys something, the safe choice is the one that stands out.
+    const variant = answers.every(answer => answer.variant === 'danger')
+      ? 'solid'
+      : 'soft';
+    setQuestion({
+      title,
+      body,
+      cancel,
+      answers: [
+        ...answers.map(closing),
+        {label: t('action.cancel'), variant, onPress: cancel},
+      ],
+    });
+  };
+
+  return {question, ask};
+}

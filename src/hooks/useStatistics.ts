@@ -1,0 +1,43 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {countedMatches, overviewOf} from '../engine/statistics';
+import {writeCount, type PicturedFigure} from '../utils/figures';
+import {writeDuration} from '../utils/time';
+import {useSportFilter} from './useSportFilter';
+import {useHistory} from './useStores';
+
+/** The statistics that both devices show, overall or for the chosen sport. */
+export function useStatistics() {
+  const {t} = useTranslation();
+  const entries = useHistory(state => state.entries);
+  const {sport, filter} = useSportFilter(t('statistics.overall'));
+  const finished = useMemo(
+    () => countedMatches(entries, sport),
+    [entries, sport],
+  );
+  const overview = useMemo(() => overviewOf(finished), [finished]);
+
+  const figures: PicturedFigure[] = [
+    {
+      icon: 'matches',
+      label: t('statistics.played'),
+      value: writeCount(finished.length),
+    },
+    {
+      icon: 'points',
+      label: t('statistics.points'),
+      value: `${writeCount(overview.points.won)} / ${writeCount(overview.points.lost)}`,
+    },
+    {
+      icon: 'energy',
+      label: t('statistics.streak'),
+      value: t('statistics.pointCount', {count: overview.longestStreak}),
+    },
+    {
+      icon: 'time',
+      label: t('statistics.time'),
+      value: writeDuration(overview.durationSec),
+    },
+  ];
+  return {sport, filter, finished, overview, figures};
+}
