@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Label} from '../../../components/Label';
+import {useEmptyMessage} from '../../../hooks/useEmptyMessage';
+import type {Sport} from '../../../models/sport';
+import {EmptyState} from '../parts/EmptyState';
+
+/** For an empty history, or (with `sport`) for a filter that finds nothing. */
+export function NoMatches({sport}: {sport: Sport | null}) {
+  const {t} = useTranslation();
+  const message = useEmptyMessage(
+    sport
+      ? t('history.emptyFilter', {sport: t(`sport.${sport}`).toLowerCase()})
+      : t('history.empty'),
+  );
+  return (
+    message !== null && (
+      <EmptyState
+        icons={sport ? [sport, sport] : ['watch', 'tennis']}
+        message={message}>
+        <Label tone="quiet" className="text-center">
+          {t(sport ? 'history.emptyFilterHint' : 'history.emptyHint')}
+        </Label>
+      </EmptyState>
+    )
+  );
+}

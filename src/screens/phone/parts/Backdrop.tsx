@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Glow} from '../../../components/Glow';
+import type {ColorRole} from '../../../constants/tokens';
+
+/** What every phone page stands on: a streak of its section's light, clear of status bar and keyboard. */
+export function Backdrop({
+  hue,
+  children,
+}: {
+  hue: ColorRole;
+  children: ReactNode;
+}) {
+  const {top} = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-page" style={{paddingTop: top}}>
+      <Glow
+        hue={hue}
+        at={{cx: 80, cy: 12, rx: 66, ry: 32, turn: -32}}
+        opacity={0.36}
+        className="absolute inset-x-0 top-0 h-80"
+      />
+      <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Props for a page's scrolling view. `clearance` is what floats over the page's foot. */
+export function usePageScroll(clearance = 0) {
+  const {bottom} = useSafeAreaInsets();
+  return {
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+    contentContainerStyle: {
+      flexGrow: 1,
+      paddingHorizontal: 20,
+      paddingBottom: bottom + clearance + 20,
+    },
+  } as const;
+}

@@ -1,0 +1,22 @@
+import {useTranslation} from 'react-i18next';
+import {OUTCOME_HUE} from '../../../components/score/sideColors';
+import {useMatchSummary} from '../../../hooks/useMatchSummary';
+import type {MatchRecord} from '../../../models/match';
+import {outcomeOf} from '../../../utils/scoreWords';
+import {Comparison} from '../parts/Comparison';
+import {InnerPage} from '../parts/InnerPage';
+import {ResultPanel} from '../parts/ResultPanel';
+
+export function PhoneSummary({record}: {record: MatchRecord}) {
+  const {t} = useTranslation();
+  const {entry, actions} = useMatchSummary(record);
+  return (
+    <InnerPage
+      title={t('summary.title')}
+      hue={OUTCOME_HUE[outcomeOf(record.match)]}
+      actions={actions}>
+      <ResultPanel entry={entry} record={record} />
+      <Comparison entry={entry} />
+    </InnerPage>
+  );
+}
