@@ -26,5 +26,5 @@ body,
 
 #root {
   display: flex;
-  overflow: hidden;
+  overflow: clip;
 }

@@ -1,3 +1,4 @@
+const CopyPlugin = require('copy-webpack-plugin');
 const {DefinePlugin} = require('webpack');
 
 /** Packages that ship JSX or worklets, which only our Babel settings can read. */
@@ -30,6 +31,9 @@ module.exports = mode => ({
     ],
   },
   plugins: [
+    new CopyPlugin({
+      patterns: [{from: 'public', globOptions: {ignore: ['**/index.html']}}],
+    }),
     new DefinePlugin({
       __DEV__: mode === 'development',
       'process.env.JEST_WORKER_ID': undefined,
