@@ -10,7 +10,7 @@ module.exports = {
     {
       displayName: 'pure',
       testMatch: [
-        '<rootDir>/test/{models,engine,storage,sync,store,utils,dev}/**/*.test.js',
+        '<rootDir>/test/{models,engine,storage,sync,store,utils,translations,dev}/**/*.test.js',
       ],
       transform,
       transformIgnorePatterns: ['node_modules/(?!uuid/)'],
