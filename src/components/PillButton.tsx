@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import {View} from 'react-native';
 import {Icon, type IconName} from './Icon';
+import {InstantButton} from './InstantButton';
 import {Label, type Tone} from './Label';
 import {SetScores} from './score/SetScores';
 import {Tappable} from './Tappable';
@@ -20,6 +21,8 @@ export interface Action {
   /** The score that this action leads to. */
   scores?: string[];
   disabled?: boolean;
+  /** For a button that is used between rallies. */
+  instant?: boolean;
 }
 
 /** What a hook asks of the player. The watch shows it as a page, the phone as a sheet. */
@@ -35,12 +38,14 @@ export function PillButton({
   variant = 'solid',
   icon,
   scores,
+  instant,
   className,
   ...tappable
 }: Action & {className?: string}) {
   const {fill, tone} = VARIANTS[variant];
+  const Button = instant ? InstantButton : Tappable;
   return (
-    <Tappable
+    <Button
       className={clsx(
         'min-h-12 flex-row items-center justify-center gap-2 rounded-full px-4 py-1.5',
         fill,
@@ -66,6 +71,6 @@ export function PillButton({
           />
         )}
       </View>
-    </Tappable>
+    </Button>
   );
 }

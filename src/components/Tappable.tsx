@@ -3,6 +3,9 @@ import {Pressable, type PressableProps} from 'react-native';
 import {pressGuard} from './pressGuard';
 import {pressOnSpace} from './spaceKey';
 
+export const pressLook = (disabled?: boolean | null) =>
+  disabled ? 'select-none opacity-30' : 'select-none active:opacity-80';
+
 export interface TappableProps extends PressableProps {
   onPress(): void;
 }
@@ -12,11 +15,7 @@ export function Tappable({onPress, className, ...pressable}: TappableProps) {
   return (
     <Pressable
       role="button"
-      className={clsx(
-        'select-none active:opacity-80',
-        pressable.disabled && 'opacity-30',
-        className,
-      )}
+      className={clsx(pressLook(pressable.disabled), className)}
       onPressIn={pressGuard.begin}
       onPress={() => pressGuard.finish() && onPress()}
       {...(pressable.role && pressOnSpace(onPress))}

@@ -1,4 +1,4 @@
-import type {Point} from '../models/match';
+import {timeOf, type Point} from '../models/match';
 
 const LONGEST_GAP_MS = 10 * 60 * 1000;
 
@@ -7,7 +7,7 @@ export function durationOf(startedAt: string, points: readonly Point[]) {
   let previous = Date.parse(startedAt);
   let total = 0;
   for (const point of points) {
-    const at = Date.parse(point.at);
+    const at = timeOf(point);
     total += Math.min(Math.max(at - previous, 0), LONGEST_GAP_MS);
     previous = at;
   }

@@ -49,6 +49,15 @@ export const pointOf = (
   at,
 });
 
+const times = new WeakMap<Point, number>();
+
+/** In milliseconds. Every tap goes over all of a match's points, so each is parsed only once. */
+export function timeOf(point: Point) {
+  let time = times.get(point);
+  if (time === undefined) times.set(point, (time = Date.parse(point.at)));
+  return time;
+}
+
 /** A match with everything that it owns. */
 export interface MatchRecord {
   match: Match;

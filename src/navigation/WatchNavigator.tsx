@@ -44,8 +44,9 @@ export function WatchNavigator() {
   const dismiss = useLiveMatch(state => state.dismiss);
   const [chosen, setStack] = useState(SCORING);
 
-  const stack =
-    chosen[0]?.name === 'match' && !playing && !ended ? HOME : chosen;
+  // Once a match is over its pages close: the summary shows, and after that Home.
+  const afterMatch = ended ? SCORING : HOME;
+  const stack = chosen[0]?.name === 'match' && !playing ? afterMatch : chosen;
   const isScoring = playing && stack.at(-1)?.name === 'match';
   const push = (route: WatchRoute) => setStack([...stack, route]);
   const toScore = () => setStack(SCORING);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {matchSchema, pointOf, type MatchRecord} from '../models/match';
+import {matchSchema, pointOf, timeOf, type MatchRecord} from '../models/match';
 import {rulesSchema} from '../models/rules';
 import {serveChoiceSchema} from '../models/serve';
 import type {Side} from '../models/side';
@@ -37,7 +37,7 @@ export function packMatch({
   let previous = Date.parse(match.startedAt);
   let rallies = '';
   for (const point of points) {
-    const at = Date.parse(point.at);
+    const at = timeOf(point);
     rallies +=
       (point.winner === 'me' ? 'M' : 'O') + (at - previous).toString(36);
     previous = at;

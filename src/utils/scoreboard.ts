@@ -3,7 +3,7 @@ import {SPORTS} from '../constants/sports';
 import {bannerOf, setsToWin, type Position} from '../engine';
 import type {MatchRecord} from '../models/match';
 import type {Court} from '../models/serve';
-import {bySide, otherSide, type BySide, type Side} from '../models/side';
+import {bySide, otherSide, type BySide} from '../models/side';
 import {dotted, phrases} from './phrases';
 import {namesIn, tallyOf, writePosition, writeScore} from './scoreWords';
 
@@ -16,14 +16,12 @@ export interface ServeMarker {
   partner: string | null;
 }
 
-export interface Zone {
-  side: Side;
-  name: string;
+interface Zone {
+  player: {name: string; setsWon: number; setsToWin: number};
   call: string;
-  setsWon: number;
-  setsToWin: number;
   serve: ServeMarker | null;
   banner: string | null;
+  spoken: string;
 }
 
 /** A position in the words that both devices show. */
@@ -86,11 +84,13 @@ export function scoreboardOf(
   return {
     title: t(`sport.${match.sport}`),
     zones: bySide(side => ({
-      side,
-      name: names[side],
+      player: {
+        name: names[side],
+        setsWon: score.setsWon[side],
+        setsToWin: setsToWin(rules),
+      },
       call: calls[side],
-      setsWon: score.setsWon[side],
-      setsToWin: setsToWin(rules),
+      spoken: `${names[side]} ${calls[side]}. ${t('match.addPoint')}`,
       serve: side === serve.side ? marker : null,
       banner: banner?.sides.includes(side) ? stake : null,
     })),

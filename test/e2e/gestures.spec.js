@@ -41,7 +41,7 @@ for (const [device, viewport, closeMenu] of [
       top,
     }) => {
       await touch('touchStart', me);
-      await touch('touchMove', {x: me.x + 8, y: me.y + 8});
+      await touch('touchMove', {x: me.x + 14, y: me.y + 14});
       await page.waitForTimeout(100);
       await touch('touchEnd');
       await top.expectCalls('2', '1');

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {View, type GestureResponderEvent} from 'react-native';
 import {
   GestureDetector,
@@ -24,7 +24,10 @@ export function MenuGestures({
   onMenu(): void;
   children: ReactNode;
 }) {
+  // The winning tap removes this view before the long press hears the lift, so its timer runs on.
+  const view = useRef<View>(null);
   const onActivate = () => {
+    if (!view.current) return;
     pressGuard.spoil();
     onMenu();
   };
@@ -44,6 +47,7 @@ export function MenuGestures({
   return (
     <GestureDetector gesture={useCompetingGestures(longPress, swipe)}>
       <View
+        ref={view}
         collapsable={false}
         className="flex-1"
         onTouchStart={spoilIfSeveralFingers}>

@@ -1,10 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Label} from '../../../components/Label';
 import {SetScores} from '../../../components/score/SetScores';
 import {Tappable} from '../../../components/Tappable';
-import {useMatchInPlay} from '../../../hooks/useStores';
+import {useLiveMatch} from '../../../hooks/useStores';
+import {isInPlay} from '../../../store/live/liveMatch';
 import {dotted} from '../../../utils/phrases';
 import {writePosition} from '../../../utils/scoreWords';
 import {usePhoneNavigation} from '../routes';
@@ -12,7 +14,11 @@ import {usePhoneNavigation} from '../routes';
 export function ResumeCard() {
   const {t} = useTranslation();
   const navigation = usePhoneNavigation();
-  const inPlay = useMatchInPlay();
+  // Under the Match screen it stays out of the way, so that no tap redraws it.
+  const isInView = useIsFocused();
+  const inPlay = useLiveMatch(
+    state => isInView && isInPlay(state) && state.current,
+  );
   if (!inPlay) return null;
   const {sport, opponentLabel} = inPlay.record.match;
 

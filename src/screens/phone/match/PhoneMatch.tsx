@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MenuGestures} from '../../../components/score/MenuGestures';
 import {InPlay} from '../../../hooks/InPlay';
+import {useUndo} from '../../../hooks/useScoreboard';
 import {useEndedMatch, useLiveMatch} from '../../../hooks/useStores';
 import {Backdrop} from '../parts/Backdrop';
 import {ButtonPair} from '../parts/ButtonPair';
@@ -17,10 +18,7 @@ import {PhoneScoreboard} from './PhoneScoreboard';
 const Scoring = memo(function Scoring() {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
-  const undo = useLiveMatch(state => state.undo);
-  const canUndo = useLiveMatch(state =>
-    Boolean(state.current?.position.rallies),
-  );
+  const undo = useUndo();
   const [menuOpen, setMenuOpen] = useState(false);
   const {keepAwake} = usePhone();
   useEffect(() => keepAwake(), [keepAwake]);
@@ -40,8 +38,8 @@ const Scoring = memo(function Scoring() {
               icon: 'undo',
               label: t('match.undo'),
               variant: 'soft',
-              disabled: !canUndo,
-              onPress: undo,
+              instant: true,
+              ...undo,
             },
             {
               icon: 'menu',

@@ -1,12 +1,12 @@
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {Tally} from '../../../components/score/Tally';
+import {useScoreboard} from '../../../hooks/useScoreboard';
 import {useLiveMatch} from '../../../hooks/useStores';
 import type {LiveMatchState} from '../../../store/live/liveMatch';
 import type {Scoreboard} from '../../../utils/scoreboard';
-import {HEADER_DP} from './dial';
+import {Tally} from '../../scoring/Tally';
+import {hasBanner, HEADER_DP, useDialScale} from './dial';
 import {DialText} from './DialText';
 
 /** Characters that fit across a round screen at the header's height. */
@@ -24,9 +24,9 @@ function setsThatFit({finishedSets, threeNumberCall}: Scoreboard) {
   return shown.length < finishedSets.length ? ['…', ...shown] : shown;
 }
 
-/** Its own subscription keeps each heartbeat from redrawing the score. */
-const HeartRate = memo(function HeartRate({scale}: {scale: number}) {
+function HeartRate() {
   const {t} = useTranslation();
+  const scale = useDialScale();
   const bpm = useLiveMatch(state => state.heartRate);
   const isMissing = useLiveMatch(lacksWorkout);
   if (bpm === null && !isMissing) return null;
@@ -42,48 +42,55 @@ const HeartRate = memo(function HeartRate({scale}: {scale: number}) {
         tone={isMissing ? 'quiet' : 'danger'}
         size={12 * scale}
       />
-      <DialText scale={scale} tone="quiet" weight="regular">
+      <DialText tone="quiet" weight="regular">
         {bpm}
       </DialText>
     </View>
   );
-});
-
-interface Props {
-  board: Scoreboard;
-  scale: number;
-  /** The changeover hint, when the zones have no room for it. */
-  hint: string | null;
 }
 
-export function DialHeader({board, scale, hint}: Props) {
+/** The heart rate, or the changeover hint when the zones have no room for it. */
+function TopLine({isStacked}: {isStacked: boolean}) {
+  const hint = useScoreboard(board =>
+    isStacked || hasBanner(board) ? board.hint : null,
+  );
+  return hint ? (
+    <DialText tone="hint" weight="medium">
+      {hint}
+    </DialText>
+  ) : (
+    <HeartRate />
+  );
+}
+
+function SetsLine() {
   const {t} = useTranslation();
+  const scale = useDialScale();
   const saysNoWorkout = useLiveMatch(
     state => lacksWorkout(state) && state.current?.position.rallies === 0,
   );
-  const quiet = board.tiebreak ? [board.tiebreak] : setsThatFit(board);
-
+  const sets = useScoreboard(board =>
+    board.tiebreak ? [board.tiebreak] : setsThatFit(board),
+  );
   return (
-    <View
-      className="pointer-events-none absolute inset-x-0 top-0 items-center justify-end"
-      style={{height: HEADER_DP * scale - 1}}>
-      {hint ? (
-        <DialText scale={scale} tone="hint" weight="medium">
-          {hint}
-        </DialText>
-      ) : (
-        <HeartRate scale={scale} />
+    <View className="flex-row items-center gap-1.5">
+      {(saysNoWorkout ? [t('workout.notRecorded')] : sets)?.map(
+        (text, index) => (
+          <DialText key={index} tone="quiet" weight="regular">
+            {text}
+          </DialText>
+        ),
       )}
-      <View className="flex-row items-center gap-1.5">
-        {(saysNoWorkout ? [t('workout.notRecorded')] : quiet).map(
-          (text, index) => (
-            <DialText key={index} scale={scale} tone="quiet" weight="regular">
-              {text}
-            </DialText>
-          ),
-        )}
-        {!saysNoWorkout && <Tally board={board} size={14 * scale} />}
-      </View>
+      {!saysNoWorkout && <Tally size={14 * scale} />}
     </View>
   );
 }
+
+export const DialHeader = ({isStacked}: {isStacked: boolean}) => (
+  <View
+    className="pointer-events-none absolute inset-x-0 top-0 items-center justify-end"
+    style={{height: HEADER_DP * useDialScale() - 1}}>
+    <TopLine isStacked={isStacked} />
+    <SetsLine />
+  </View>
+);

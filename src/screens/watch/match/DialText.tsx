@@ -1,10 +1,7 @@
-import {memo} from 'react';
 import {Label, type LabelProps} from '../../../components/Label';
+import {useDialScale} from './dial';
 
 /** The Match screen's small text: 12 dp on the smallest watch. */
-export const DialText = memo(function DialText({
-  scale,
-  ...label
-}: LabelProps & {scale: number}) {
-  return <Label size={12 * scale} weight="semibold" {...label} />;
-});
+export const DialText = (label: LabelProps) => (
+  <Label size={12 * useDialScale()} weight="semibold" {...label} />
+);

@@ -1,49 +1,100 @@
 import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {CourtMark} from '../../../components/score/CourtMark';
-import {ScoreDigits} from '../../../components/score/ScoreDigits';
 import {SetDots} from '../../../components/score/SetDots';
 import {SIDE_FILL} from '../../../components/score/sideColors';
-import {TapZone} from '../../../components/score/TapZone';
-import {SIDES} from '../../../models/side';
-import type {Zone} from '../../../utils/scoreboard';
-import {HEADER_DP, type ZonesProps} from './dial';
+import {useScoreboard} from '../../../hooks/useScoreboard';
+import {SIDES, type Side} from '../../../models/side';
+import type {Scoreboard} from '../../../utils/scoreboard';
+import {Call} from '../../scoring/Call';
+import {TapZone} from '../../scoring/TapZone';
+import {hasBanner, HEADER_DP, useDialScale} from './dial';
 import {DialText} from './DialText';
 
-function Caption({zone, scale}: {zone: Zone; scale: number}) {
-  if (zone.banner) {
-    return (
-      <View
-        className={clsx(
-          'rounded-full bg-ink px-1 py-0.5',
-          zone.side === 'me' ? 'ml-1' : 'mr-1',
-        )}>
-        <DialText scale={scale} tone="stake" className="tracking-[-0.2px]">
-          {zone.banner}
-        </DialText>
-      </View>
-    );
-  }
+/** The row above the digits holds the names, unless one pill lies across both zones. */
+const textAcross = (board: Scoreboard) =>
+  hasBanner(board) ? board.sharedBanner : board.hint;
+
+function PillAcross() {
+  const scale = useDialScale();
+  const pill = useScoreboard(
+    board =>
+      textAcross(board) !== null && {
+        text: textAcross(board),
+        isBanner: hasBanner(board),
+      },
+  );
   return (
-    <View className="max-w-full flex-row items-center gap-[3px] px-0.5">
-      <DialText
-        scale={scale}
-        tone="ink"
-        numberOfLines={1}
-        className="shrink tracking-[-0.2px]">
-        {zone.name}
-      </DialText>
-      <SetDots
-        won={zone.setsWon}
-        needed={zone.setsToWin}
-        size={(zone.setsToWin > 2 ? 5 : 7) * scale}
-      />
-    </View>
+    pill && (
+      <View
+        className="pointer-events-none absolute inset-x-0 items-center"
+        style={{top: (HEADER_DP + 3) * scale}}>
+        <View className="flex-row items-center gap-1 rounded-full bg-ink px-2 py-0.5">
+          {!pill.isBanner && <Icon name="swap" tone="hint" size={12 * scale} />}
+          <DialText tone={pill.isBanner ? 'stake' : 'hint'}>
+            {pill.text}
+          </DialText>
+        </View>
+      </View>
+    )
   );
 }
 
-function ServePill({zone: {side, serve}, scale}: {zone: Zone; scale: number}) {
+function Name({side}: {side: Side}) {
+  const scale = useDialScale();
+  const player = useScoreboard(({zones}) => zones[side].player);
+  return (
+    player && (
+      <>
+        <DialText
+          tone="ink"
+          numberOfLines={1}
+          className="shrink tracking-[-0.2px]">
+          {player.name}
+        </DialText>
+        <SetDots
+          won={player.setsWon}
+          needed={player.setsToWin}
+          size={(player.setsToWin > 2 ? 5 : 7) * scale}
+        />
+      </>
+    )
+  );
+}
+
+/** A side's banner in place of `children`, which wait hidden for the next point. */
+function Caption({side, children}: {side: Side; children: ReactNode}) {
+  const isCovered = useScoreboard(textAcross) !== null;
+  const banner = useScoreboard(({zones}) => zones[side].banner);
+  return (
+    <>
+      <View
+        className={
+          isCovered || banner
+            ? 'hidden'
+            : 'max-w-full flex-row items-center gap-[3px] px-0.5'
+        }>
+        {children}
+      </View>
+      {!isCovered && banner !== null && (
+        <DialText
+          tone="stake"
+          className={clsx(
+            'rounded-full bg-ink px-1 py-0.5 tracking-[-0.2px]',
+            side === 'me' ? 'ml-1' : 'mr-1',
+          )}>
+          {banner}
+        </DialText>
+      )}
+    </>
+  );
+}
+
+function ServePill({side}: {side: Side}) {
+  const scale = useDialScale();
+  const serve = useScoreboard(({zones}) => zones[side].serve);
   return (
     serve && (
       <View
@@ -54,12 +105,10 @@ function ServePill({zone: {side, serve}, scale}: {zone: Zone; scale: number}) {
         )}>
         <View className="flex-row items-center gap-1">
           <CourtMark side={side} court={serve.court} height={10 * scale} />
-          <DialText scale={scale} tone="chalk">
-            {serve.brief}
-          </DialText>
+          <DialText tone="chalk">{serve.brief}</DialText>
         </View>
         {serve.partner !== null && (
-          <DialText scale={scale} tone="chalk" weight="regular">
+          <DialText tone="chalk" weight="regular">
             {serve.partner}
           </DialText>
         )}
@@ -68,21 +117,14 @@ function ServePill({zone: {side, serve}, scale}: {zone: Zone; scale: number}) {
   );
 }
 
-/** `hint` is the changeover hint if it has room across the zones. */
-export function SideBySideZones({
-  board,
-  scale,
-  onScore,
-  hint,
-}: ZonesProps & {hint: string | null}) {
-  const across = board.sharedBanner ?? hint;
+export function SideBySideZones() {
+  const scale = useDialScale();
   return (
     <View className="flex-1 flex-row">
       {SIDES.map(side => (
         <TapZone
           key={side}
-          zone={board.zones[side]}
-          onScore={onScore}
+          side={side}
           className="flex-1"
           style={{paddingTop: HEADER_DP * scale}}>
           <View
@@ -96,31 +138,18 @@ export function SideBySideZones({
             <View
               className="items-center justify-center"
               style={{height: 21 * scale, marginBottom: 2 * scale}}>
-              {!across && <Caption zone={board.zones[side]} scale={scale} />}
+              <Caption side={side}>
+                <Name side={side} />
+              </Caption>
             </View>
-            <ScoreDigits call={board.zones[side].call} size={56 * scale} />
+            <Call side={side} size={56 * scale} />
             <View className="flex-1 items-center justify-center">
-              <ServePill zone={board.zones[side]} scale={scale} />
+              <ServePill side={side} />
             </View>
           </View>
         </TapZone>
       ))}
-      {across !== null && (
-        <View
-          className="pointer-events-none absolute inset-x-0 items-center"
-          style={{top: (HEADER_DP + 3) * scale}}>
-          <View className="flex-row items-center gap-1 rounded-full bg-ink px-2 py-0.5">
-            {!board.sharedBanner && (
-              <Icon name="swap" tone="hint" size={12 * scale} />
-            )}
-            <DialText
-              scale={scale}
-              tone={board.sharedBanner ? 'stake' : 'hint'}>
-              {across}
-            </DialText>
-          </View>
-        </View>
-      )}
+      <PillAcross />
     </View>
   );
 }

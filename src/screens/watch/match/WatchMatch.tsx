@@ -1,52 +1,31 @@
 import {useWindowDimensions} from 'react-native';
-import {Announcer} from '../../../components/Announcer';
 import {Label} from '../../../components/Label';
 import {MenuGestures} from '../../../components/score/MenuGestures';
 import {useScoreboard} from '../../../hooks/useScoreboard';
 import {useSettings} from '../../../hooks/useStores';
-import {DIAL_DP} from './dial';
+import {SpokenScore} from '../../scoring/SpokenScore';
+import {DIAL_DP, DialScale} from './dial';
 import {DialFoot} from './DialFoot';
 import {DialHeader} from './DialHeader';
 import {SideBySideZones} from './SideBySideZones';
 import {StackedZones} from './StackedZones';
 
-function Dial({onMenu}: {onMenu(): void}) {
-  const scale = useWindowDimensions().width / DIAL_DP;
+export function WatchMatch({onMenu}: {onMenu(): void}) {
+  const {width} = useWindowDimensions();
   const isStacked = useSettings(state => state.watchLayout === 'stacked');
-  const scoreboard = useScoreboard();
-  if (!scoreboard) return null;
+  const title = useScoreboard(board => board.title);
 
-  const {board, score, undo, canUndo} = scoreboard;
-  const hintFitsZones =
-    !isStacked && !board.zones.me.banner && !board.zones.opp.banner;
   return (
-    <>
-      <Label headingLevel={1} className="sr-only">
-        {board.title}
-      </Label>
-      {isStacked ? (
-        <StackedZones board={board} scale={scale} onScore={score} />
-      ) : (
-        <SideBySideZones
-          board={board}
-          scale={scale}
-          onScore={score}
-          hint={hintFitsZones ? board.hint : null}
-        />
-      )}
-      <DialHeader
-        board={board}
-        scale={scale}
-        hint={hintFitsZones ? null : board.hint}
-      />
-      <DialFoot scale={scale} canUndo={canUndo} onUndo={undo} onMenu={onMenu} />
-      <Announcer text={board.spoken} />
-    </>
+    <DialScale value={width / DIAL_DP}>
+      <MenuGestures onMenu={onMenu}>
+        <Label headingLevel={1} className="sr-only">
+          {title}
+        </Label>
+        {isStacked ? <StackedZones /> : <SideBySideZones />}
+        <DialHeader isStacked={isStacked} />
+        <DialFoot onMenu={onMenu} />
+        <SpokenScore />
+      </MenuGestures>
+    </DialScale>
   );
 }
-
-export const WatchMatch = ({onMenu}: {onMenu(): void}) => (
-  <MenuGestures onMenu={onMenu}>
-    <Dial onMenu={onMenu} />
-  </MenuGestures>
-);

@@ -1,4 +1,4 @@
-import type {Side} from '../../../models/side';
+import {createContext, useContext} from 'react';
 import type {Scoreboard} from '../../../utils/scoreboard';
 
 /** The Match screen is drawn for the smallest watch and grows with the screen, text included. */
@@ -6,9 +6,9 @@ export const DIAL_DP = 192;
 export const HEADER_DP = 41;
 export const FOOT_DP = 48;
 
-export interface ZonesProps {
-  board: Scoreboard;
-  /** The screen's width over `DIAL_DP`. */
-  scale: number;
-  onScore(side: Side): void;
-}
+/** The screen's width over `DIAL_DP`. */
+export const DialScale = createContext(1);
+export const useDialScale = () => useContext(DialScale);
+
+export const hasBanner = ({zones}: Scoreboard) =>
+  zones.me.banner !== null || zones.opp.banner !== null;
