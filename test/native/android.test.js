@@ -124,6 +124,12 @@ test('no record is backed up or moved to a new device', () => {
   expect(excludingDatabases).toEqual(['cloud-backup', 'device-transfer']);
 });
 
+test('the phone stays upright', () => {
+  const [activity] = xmlElements(manifest('phone'), 'activity');
+
+  expect(activity.getAttribute('android:screenOrientation')).toBe('portrait');
+});
+
 test('the watch declares every permission that it prompts for', () => {
   const prompted = captures(
     ['platform/native/watchPermissions.ts'],
