@@ -1,3 +1,4 @@
 <resources>
     <color name="page">#16181B</color>
+    <color name="meMark">#BCDC64</color>
 </resources>

@@ -2,6 +2,7 @@
     <style name="Theme.Tapside" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/meMark</item>
     </style>
 
     <style name="Theme.Tapside.Splash" parent="Theme.SplashScreen">
