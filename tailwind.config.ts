@@ -23,6 +23,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types declare no export
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element carries some fifty unused variables, which slows each restyle.
+  experimental: {optimizeUniversalDefaults: true},
   theme: {
     // PaletteScope gives each variable its light or dark value.
     colors: {

@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {useQuestion} from './useQuestion';
 import {useHistory} from './useStores';
 
-export function useDeleteMatch() {
-  const {t} = useTranslation();
+export function useDeleteMatch(id: string) {
   const remove = useHistory(state => state.remove);
   const {question, ask} = useQuestion();
 
-  const askToDelete = (id: string) =>
+  const askToDelete = () =>
     ask(t('history.deleteTitle'), t('history.deleteBody'), [
       {
         label: t('action.delete'),

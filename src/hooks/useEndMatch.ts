@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import type {Action} from '../components/PillButton';
 import type {Ask} from './useQuestion';
 import {useTapside} from './useStores';
 
 /** Returns a function that asks whether to save or discard the match in play, and then goes on. */
 export function useEndMatch(ask: Ask) {
-  const {t} = useTranslation();
   const {live} = useTapside();
 
   return (title: string, afterwards?: () => void) => {

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {toggleField} from '../components/form/fields';
 import type {IconName} from '../components/Icon';
 import {SPORTS} from '../constants/sports';
@@ -17,7 +17,6 @@ export function useMatchMenu(
   {record, position}: ScoredMatch,
   onClose: () => void,
 ) {
-  const {t} = useTranslation();
   const {undo, redo, reset, choose, setHints} = useTapside().live.getState();
   const canRedo = useLiveMatch(state => state.undone.length > 0);
   const {question, ask} = useQuestion();

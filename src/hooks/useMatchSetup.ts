@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useController} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {toggleField} from '../components/form/fields';
 import {firstServerChoiceSchema} from '../models/match';
 import type {Sport} from '../models/sport';
@@ -9,7 +9,6 @@ import {useTapside} from './useStores';
 
 /** Match setup, filled in from the sport's last rules and the defaults in Settings. */
 export function useMatchSetup(sport: Sport, onStarted: () => void) {
-  const {t} = useTranslation();
   const {live, settings, offersWorkout} = useTapside();
   const {lastRulesBySport, defaultOpponent, workoutDefault, hintsDefault} =
     settings.getState();

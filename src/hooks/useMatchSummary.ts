@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Action} from '../components/PillButton';
 import {asPlayed, digestOf} from '../engine';
 import type {HistoryEntry} from '../models/digest';
@@ -11,7 +11,6 @@ const STRAY_TAP_MS = 500;
 
 /** The summary of the match that has just ended. */
 export function useMatchSummary(record: MatchRecord) {
-  const {t} = useTranslation();
   const {undo, dismiss} = useTapside().live.getState();
   const entry: HistoryEntry = useMemo(
     () => ({match: record.match, digest: digestOf(...asPlayed(record))}),

@@ -1,12 +1,11 @@
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Action, Question} from '../components/PillButton';
 
 export type Ask = (title: string, body: string, answers: Action[]) => void;
 
 /** One question at a time. Any answer closes it, and Cancel is always the last. */
 export function useQuestion(): {question: Question | null; ask: Ask} {
-  const {t} = useTranslation();
   const [question, setQuestion] = useState<Question | null>(null);
   const cancel = () => setQuestion(null);
 

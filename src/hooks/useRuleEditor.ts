@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import type {Action} from '../components/PillButton';
 import {asPlayed, previewRuleChange, type Position} from '../engine';
 import type {MatchRecord} from '../models/match';
@@ -10,7 +10,6 @@ import {useLiveMatch} from './useStores';
 
 /** Edits the rules of the match in play. It shows the resulting score, and asks before dropping points. */
 export function useRuleEditor(record: MatchRecord, onSaved: () => void) {
-  const {t} = useTranslation();
   const changeRules = useLiveMatch(state => state.changeRules);
   const {question, ask} = useQuestion();
   const {sport, opponentLabel, hintsOn} = record.match;

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {startTransition, useEffect, useEffectEvent, useState} from 'react';
 import type {MatchRecord} from '../models/match';
 import {useHistory} from './useStores';
 
@@ -15,7 +15,10 @@ export function useSavedMatch(id: string, onGone: () => void) {
   const [record, setRecord] = useState<MatchRecord | null>();
 
   useEffect(() => {
-    if (entry) void read(entry.match.id).then(setRecord);
+    if (entry)
+      void read(entry.match.id).then(whole =>
+        startTransition(() => setRecord(whole)),
+      );
   }, [entry, read]);
 
   const leave = useEffectEvent(onGone);

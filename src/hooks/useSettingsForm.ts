@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {choiceField, toggleField} from '../components/form/fields';
 import type {Action} from '../components/PillButton';
 import {SCORE_LAYOUTS} from '../models/settings';
@@ -8,7 +8,6 @@ import {useHistory, useSettings, useTapside} from './useStores';
 
 /** The settings that both devices offer. `peer` names the other device in the warning before deleting. */
 export function useSettingsForm(peer: 'watch' | 'phone') {
-  const {t} = useTranslation();
   const {deleteAllData, offersWorkout, hasLink} = useTapside();
   const settings = useSettings(state => state);
   const historyIsLoaded = useHistory(state => state.loaded);

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {SPORT_IDS, type Sport} from '../models/sport';
 import {isInPlay} from '../store/live/liveMatch';
 import {rulesInBrief} from '../utils/ruleWords';
@@ -8,7 +8,6 @@ import {useSettings, useTapside} from './useStores';
 
 /** The seven sports with their last rules. Picking one first settles any match in play. */
 export function useSportPicker(onPicked: (sport: Sport) => void) {
-  const {t} = useTranslation();
   const {live} = useTapside();
   const lastRules = useSettings(state => state.lastRulesBySport);
   const {question, ask} = useQuestion();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {countedMatches, overviewOf} from '../engine/statistics';
 import {writeCount, type PicturedFigure} from '../utils/figures';
 import {writeDuration} from '../utils/time';
@@ -8,7 +8,6 @@ import {useHistory} from './useStores';
 
 /** The statistics that both devices show, overall or for the chosen sport. */
 export function useStatistics() {
-  const {t} = useTranslation();
   const entries = useHistory(state => state.entries);
   const {sport, filter} = useSportFilter(t('statistics.overall'));
   const finished = useMemo(

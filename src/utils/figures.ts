@@ -15,7 +15,9 @@ export interface PicturedFigure extends Figure {
   icon: keyof typeof ICONS;
 }
 
-export const writeCount = (count: number) => count.toLocaleString('en');
+/** 2,914. Starting up Intl for this one comma would delay the first screen that shows a figure. */
+export const writeCount = (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, t('number.thousands'));
 
 /** A dash where nothing was played, since 0% would be a result. */
 export function writeRate(results: WinLoss) {

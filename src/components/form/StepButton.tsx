@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Icon} from '../Icon';
 import {Tappable} from '../Tappable';
@@ -11,7 +11,6 @@ export function StepButton({
   field: StepperField;
   by: 1 | -1;
 }) {
-  const {t} = useTranslation();
   const next = value + by;
   return (
     <Tappable

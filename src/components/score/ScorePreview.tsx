@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Label} from '../Label';
 import {SetScores} from './SetScores';
@@ -11,7 +11,6 @@ export function ScorePreview({
   scores: string[];
   outcome: string | null;
 }) {
-  const {t} = useTranslation();
   return (
     <View testID="preview" aria-live="polite" className="px-2 py-1">
       <Label size="small" tone="quiet" className="text-center">

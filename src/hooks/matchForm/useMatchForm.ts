@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {t} from 'i18next';
 import {useController, useForm, useWatch, type Resolver} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {choiceField} from '../../components/form/fields';
 import {matchFormSchema, type MatchForm} from '../../models/matchForm';
 import type {Rules} from '../../models/rules';
@@ -16,7 +16,6 @@ export function useMatchForm(
   defaultValues: MatchForm,
   servers: readonly MatchForm['firstServerChoice'][],
 ) {
-  const {t} = useTranslation();
   const form = useForm({resolver, defaultValues, mode: 'onChange'});
   const rules = useWatch({control: form.control, name: 'rules'});
   const {field: server} = useController({

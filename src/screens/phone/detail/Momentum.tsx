@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {Fragment, useId} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {ClipPath, Defs, G, Line, Path, Rect} from 'react-native-svg';
 import {Label} from '../../../components/Label';
@@ -22,7 +22,6 @@ export function Momentum({
   match: Match;
   games: TimelineGame[];
 }) {
-  const {t} = useTranslation();
   const id = useId();
   const palette = usePalette();
   const width = useCardWidth();

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {useNameForm} from '../../../hooks/useNameForm';
 import {useHistory} from '../../../hooks/useStores';
 import type {Match} from '../../../models/match';
@@ -6,7 +6,6 @@ import {ButtonPair} from '../parts/ButtonPair';
 import {NameField} from '../parts/NameField';
 
 export function RenameForm({match, onClose}: {match: Match; onClose(): void}) {
-  const {t} = useTranslation();
   const rename = useHistory(state => state.rename);
   const {control, save} = useNameForm(match.opponentLabel, name => {
     if (name !== match.opponentLabel) rename(match.id, name);

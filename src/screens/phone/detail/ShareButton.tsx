@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Label} from '../../../components/Label';
 import type {HistoryEntry} from '../../../models/digest';
 import {dotted} from '../../../utils/phrases';
@@ -12,7 +12,6 @@ import {Sheet} from '../parts/Sheet';
 
 /** Shares the result, and never the workout figures. */
 export function ShareButton({entry: {match, digest}}: {entry: HistoryEntry}) {
-  const {t} = useTranslation();
   const {shareText} = usePhone();
   const [failed, setFailed] = useState(false);
 

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {SPORTS} from '../../../constants/sports';
@@ -40,7 +40,6 @@ export function linesOf(games: TimelineGame[], width: number): TimelineLine[] {
 
 /** The top of the timeline's card, with the key to its marks. */
 export function TimelineHead({record: {match, rules}}: {record: MatchRecord}) {
-  const {t} = useTranslation();
   const marks =
     rules.kind === 'gameSet'
       ? MARKS
@@ -79,7 +78,6 @@ function GameHeading({
   game: TimelineGame;
   match: Match;
 }) {
-  const {t} = useTranslation();
   const server = t(kind === 'game' ? 'detail.serves' : 'detail.servesFirst', {
     name: namesIn(match)[opener],
   });
@@ -108,7 +106,6 @@ export const TimelineRow = memo(function TimelineRow({
   line: TimelineLine;
   match: Match;
 }) {
-  const {t} = useTranslation();
   const names = namesIn(match);
   return (
     <View className="gap-1 border-x border-rim bg-card px-4 pt-1">

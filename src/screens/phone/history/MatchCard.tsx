@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {SetScores} from '../../../components/score/SetScores';
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function MatchCard({entry: {match, digest}, onOpen, onDelete}: Props) {
-  const {t} = useTranslation();
   const outcome = outcomeOf(match);
   const result = t(`outcome.tag.${outcome}`);
   const scores = playedSets(digest).map(writeSet);

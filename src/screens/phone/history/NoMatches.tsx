@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {Label} from '../../../components/Label';
 import {useEmptyMessage} from '../../../hooks/useEmptyMessage';
 import type {Sport} from '../../../models/sport';
@@ -6,7 +6,6 @@ import {EmptyState} from '../parts/EmptyState';
 
 /** For an empty history, or (with `sport`) for a filter that finds nothing. */
 export function NoMatches({sport}: {sport: Sport | null}) {
-  const {t} = useTranslation();
   const message = useEmptyMessage(
     sport
       ? t('history.emptyFilter', {sport: t(`sport.${sport}`).toLowerCase()})

@@ -1,10 +1,9 @@
-import {memo, useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {PillButton} from '../../../components/PillButton';
 import {groupByMonth} from '../../../engine/statistics';
-import {useDeleteMatch} from '../../../hooks/useDeleteMatch';
 import {useSportFilter} from '../../../hooks/useSportFilter';
 import {useHistory, useReadFault} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
@@ -12,44 +11,32 @@ import {writeDate} from '../../../utils/time';
 import {Backdrop} from '../parts/Backdrop';
 import {Chips} from '../parts/Chips';
 import {Note} from '../parts/Note';
-import {QuestionSheet} from '../parts/QuestionSheet';
 import {TabTitle, useTabScroll} from '../parts/TabPage';
 import {usePhoneNavigation} from '../routes';
-import {MatchCard} from './MatchCard';
+import {MatchRow} from './MatchRow';
 import {NoMatches} from './NoMatches';
 import {ResumeCard} from './ResumeCard';
-import {SwipeToDelete} from './SwipeToDelete';
 
 /** A match, or the start of the month that heads the matches after it. */
 type Item = HistoryEntry | number;
 
+const SCREENFUL = 8;
+
 const keyOf = (item: Item) =>
   typeof item === 'number' ? String(item) : item.match.id;
 
-const Row = memo(function Row({
-  item,
-  onDelete,
-}: {
-  item: Item;
-  onDelete(id: string): void;
-}) {
-  const navigation = usePhoneNavigation();
-  if (typeof item === 'number') {
-    return (
-      <Label headingLevel={2} weight="semibold" className="mb-3 mt-1">
-        {writeDate(item, 'monthAndYear')}
-      </Label>
-    );
-  }
-  const {id} = item.match;
+const renderItem = ({item}: {item: Item}) =>
+  typeof item === 'number' ? (
+    <MonthHeading month={item} />
+  ) : (
+    <MatchRow entry={item} />
+  );
+
+const MonthHeading = memo(function MonthHeading({month}: {month: number}) {
   return (
-    <SwipeToDelete onDelete={() => onDelete(id)}>
-      <MatchCard
-        entry={item}
-        onOpen={() => navigation.navigate('Detail', {id})}
-        onDelete={() => onDelete(id)}
-      />
-    </SwipeToDelete>
+    <Label headingLevel={2} weight="semibold" className="mb-3 mt-1">
+      {writeDate(month, 'monthAndYear')}
+    </Label>
   );
 });
 
@@ -59,7 +46,8 @@ export function PhoneHistory() {
   const entries = useHistory(state => state.entries);
   const fault = useReadFault();
   const {sport, filter} = useSportFilter(t('history.all'));
-  const {question, askToDelete} = useDeleteMatch();
+  // A new filter draws one screenful first, and not the list's whole window.
+  const isNewFilter = useDeferredValue(sport) !== sport;
 
   const items = useMemo((): Item[] => {
     const shown = sport
@@ -72,11 +60,11 @@ export function PhoneHistory() {
     <Backdrop hue="me">
       <FlatList
         {...useTabScroll()}
-        data={items}
+        data={isNewFilter ? items.slice(0, SCREENFUL) : items}
         keyExtractor={keyOf}
-        renderItem={({item}) => <Row item={item} onDelete={askToDelete} />}
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
+        renderItem={renderItem}
+        initialNumToRender={SCREENFUL}
+        maxToRenderPerBatch={3}
         windowSize={5}
         ListHeaderComponent={
           <View className="mb-3 gap-4">
@@ -101,7 +89,6 @@ export function PhoneHistory() {
           <NoMatches sport={entries.length > 0 ? sport : null} />
         }
       />
-      <QuestionSheet question={question} />
     </Backdrop>
   );
 }

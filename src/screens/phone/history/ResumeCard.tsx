@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Label} from '../../../components/Label';
@@ -12,7 +12,6 @@ import {writePosition} from '../../../utils/scoreWords';
 import {usePhoneNavigation} from '../routes';
 
 export function ResumeCard() {
-  const {t} = useTranslation();
   const navigation = usePhoneNavigation();
   // Under the Match screen it stays out of the way, so that no tap redraws it.
   const isInView = useIsFocused();

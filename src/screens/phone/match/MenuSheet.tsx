@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FigureRows} from '../../../components/FigureRows';
 import {PillButton} from '../../../components/PillButton';
 import {useMatchMenu} from '../../../hooks/useMatchMenu';
@@ -19,7 +19,6 @@ export function MenuSheet({
   match: ScoredMatch;
   onClose(): void;
 }) {
-  const {t} = useTranslation();
   const menu = useMatchMenu(match, onClose);
   const [editing, setEditing] = useState(false);
 

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {PillButton} from '../../../components/PillButton';
 import {ScorePreview} from '../../../components/score/ScorePreview';
 import {useRuleEditor} from '../../../hooks/useRuleEditor';
@@ -13,7 +13,6 @@ export function PhoneRuleEditor({
   record: MatchRecord;
   onSaved(): void;
 }) {
-  const {t} = useTranslation();
   const {question, ruleFields, firstServer, attempts, preview, save} =
     useRuleEditor(record, onSaved);
   if (question) return <QuestionBody question={question} />;

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {defaultRules} from '../../../constants/presets';
@@ -48,7 +48,6 @@ function Row({label, of}: {label: string; of(side: Side): Measure}) {
 }
 
 export function Comparison({entry: {match, digest}}: {entry: HistoryEntry}) {
-  const {t} = useTranslation();
   const {won, breaks, breakPoints, longestStreak} = digest;
   return (
     <Card title={t('detail.comparison')}>

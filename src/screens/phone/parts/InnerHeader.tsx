@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {clsx} from 'clsx';
+import {t} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ScrollViewProps} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -29,7 +29,6 @@ export function useHeaderScroll() {
 }
 
 export function BackButton() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <RoundButton

@@ -1,4 +1,5 @@
 import {clsx} from 'clsx';
+import {t} from 'i18next';
 import {useMemo, useState} from 'react';
 import {
   useController,
@@ -6,7 +7,6 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 import {choiceField} from '../../../components/form/fields';
 import {useScrollToError} from '../../../components/form/ScrollContent';
@@ -39,7 +39,6 @@ export function NameField<Form extends FieldValues>({
   onSubmit,
   onLeave,
 }: Props<Form>) {
-  const {t} = useTranslation();
   const {
     field: {value, onChange},
     fieldState: {error},

@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
+import {t} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {FigureRows} from '../../../components/FigureRows';
 import {Icon} from '../../../components/Icon';
@@ -35,7 +35,6 @@ interface Props {
 
 /** A match's outcome, scoreboard and rules, and under them its figures. */
 export function ResultPanel({entry, record, aside, children}: Props) {
-  const {t} = useTranslation();
   const {match} = entry;
   const outcome = outcomeOf(match);
   return (

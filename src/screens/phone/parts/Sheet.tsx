@@ -3,8 +3,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import {t} from 'i18next';
 import {useRef, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -36,7 +36,6 @@ interface Props {
 
 /** Open while it is mounted. The modal around it holds the focus and answers Back and Escape. */
 export function Sheet({title, onClose, holdsChanges = false, children}: Props) {
-  const {t} = useTranslation();
   const palette = usePalette();
   const {top, bottom} = useSafeAreaInsets();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);

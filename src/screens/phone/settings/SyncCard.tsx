@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {FigureRows} from '../../../components/FigureRows';
 import {useSyncStatus} from '../../../hooks/useStores';
 import {writeCount} from '../../../utils/figures';
@@ -8,7 +8,6 @@ import {Note} from '../parts/Note';
 import {Tag} from '../parts/Tag';
 
 export function SyncCard() {
-  const {t} = useTranslation();
   const status = useSyncStatus();
   if (!status) return null;
   const {connected, waiting, lastSyncedAt, peerIsNewer} = status;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PillButton} from '../../../components/PillButton';
 import {headToHead} from '../../../engine/statistics';
 import type {HistoryEntry} from '../../../models/digest';
@@ -10,7 +10,6 @@ const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_TAP = 20;
 
 export function HeadToHead({finished}: {finished: HistoryEntry[]}) {
-  const {t} = useTranslation();
   const rivals = useMemo(() => headToHead(finished), [finished]);
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   return (

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {
@@ -18,7 +18,6 @@ const MONTHS_SHOWN = 6;
 
 /** Half a year at a time, latest first, so that five years read as well as one month. */
 export function MonthChart({finished}: {finished: HistoryEntry[]}) {
-  const {t} = useTranslation();
   const width = useCardWidth();
   const months = useMemo(() => monthlyResults(finished), [finished]);
   const lastPage = Math.ceil(months.length / MONTHS_SHOWN) - 1;

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Afterwards} from '../../../components/Afterwards';
 import {useEmptyMessage} from '../../../hooks/useEmptyMessage';
 import {useStatistics} from '../../../hooks/useStatistics';
 import {Card} from '../parts/Card';
@@ -31,16 +32,21 @@ export function PhoneStatistics() {
         <>
           <WinRateCard matches={overview.matches} />
           <StatTiles figures={figures} />
-          <MonthChart finished={finished} />
-          <RecentForm recent={overview.recent} />
-          <Card title={t('statistics.serveAndReturn')}>
-            <RateRow label={t('statistics.onServe')} results={overview.serve} />
-            <RateRow
-              label={t('statistics.onReturn')}
-              results={overview.return}
-            />
-          </Card>
-          <HeadToHead finished={finished} />
+          <Afterwards>
+            <MonthChart finished={finished} />
+            <RecentForm recent={overview.recent} />
+            <Card title={t('statistics.serveAndReturn')}>
+              <RateRow
+                label={t('statistics.onServe')}
+                results={overview.serve}
+              />
+              <RateRow
+                label={t('statistics.onReturn')}
+                results={overview.return}
+              />
+            </Card>
+            <HeadToHead finished={finished} />
+          </Afterwards>
         </>
       )}
     </TabPage>

@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {SIDE_FILL} from '../../../components/score/sideColors';
@@ -8,7 +8,6 @@ import {outcomeOf} from '../../../utils/scoreWords';
 import {Card} from '../parts/Card';
 
 export function RecentForm({recent}: {recent: HistoryEntry[]}) {
-  const {t} = useTranslation();
   const spoken = recent
     .map(({match}) => t(`outcome.tag.${outcomeOf(match)}`))
     .join(', ');

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Glow} from '../../../components/Glow';
 import {Label} from '../../../components/Label';
@@ -7,7 +7,6 @@ import {writeRate, writeRecord} from '../../../utils/figures';
 import {Card} from '../parts/Card';
 
 export function WinRateCard({matches}: {matches: WinLoss}) {
-  const {t} = useTranslation();
   return (
     <Card accessible testID="stat" className="overflow-hidden">
       <Glow

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Afterwards} from '../../../components/Afterwards';
 import {OUTCOME_HUE} from '../../../components/score/sideColors';
 import {useMatchSummary} from '../../../hooks/useMatchSummary';
 import type {MatchRecord} from '../../../models/match';
@@ -16,7 +17,9 @@ export function PhoneSummary({record}: {record: MatchRecord}) {
       hue={OUTCOME_HUE[outcomeOf(record.match)]}
       actions={actions}>
       <ResultPanel entry={entry} record={record} />
-      <Comparison entry={entry} />
+      <Afterwards>
+        <Comparison entry={entry} />
+      </Afterwards>
     </InnerPage>
   );
 }

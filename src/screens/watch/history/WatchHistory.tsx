@@ -57,7 +57,8 @@ export function WatchHistory({onOpen}: {onOpen(id: string): void}) {
         data={entries}
         keyExtractor={({match}) => match.id}
         renderItem={({item}) => <MatchRow entry={item} onOpen={onOpen} />}
-        initialNumToRender={4}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
         windowSize={7}
         ListHeaderComponent={<WatchTitle>{t('history.title')}</WatchTitle>}
         ListEmptyComponent={

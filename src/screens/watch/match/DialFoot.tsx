@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {InstantButton} from '../../../components/InstantButton';
@@ -7,7 +7,6 @@ import {useUndo} from '../../../hooks/useScoreboard';
 import {FOOT_DP, useDialScale} from './dial';
 
 export function DialFoot({onMenu}: {onMenu(): void}) {
-  const {t} = useTranslation();
   const scale = useDialScale();
   const undo = useUndo();
   const target = {

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {useScoreboard} from '../../../hooks/useScoreboard';
@@ -25,7 +25,6 @@ function setsThatFit({finishedSets, threeNumberCall}: Scoreboard) {
 }
 
 function HeartRate() {
-  const {t} = useTranslation();
   const scale = useDialScale();
   const bpm = useLiveMatch(state => state.heartRate);
   const isMissing = useLiveMatch(lacksWorkout);
@@ -64,7 +63,6 @@ function TopLine({isStacked}: {isStacked: boolean}) {
 }
 
 function SetsLine() {
-  const {t} = useTranslation();
   const scale = useDialScale();
   const saysNoWorkout = useLiveMatch(
     state => lacksWorkout(state) && state.current?.position.rallies === 0,

@@ -1,12 +1,11 @@
+import {t} from 'i18next';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useMatchInPlay} from '../../../hooks/useStores';
 import {tallyOf, writeScore} from '../../../utils/scoreWords';
 import {useShell} from '../parts/shell';
 
 /** Keeps the system's dimmed screen and ongoing activity in step with the match in play. */
 export function Glance() {
-  const {t} = useTranslation();
   const shell = useShell();
   const inPlay = useMatchInPlay();
 
@@ -22,7 +21,7 @@ export function Glance() {
       sets,
       server: serve.side,
     });
-  }, [inPlay, shell, t]);
+  }, [inPlay, shell]);
 
   return null;
 }

@@ -1,7 +1,12 @@
-import {createContext, useContext, type ReactNode} from 'react';
+import {createContext, memo, useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 export const IsOnTop = createContext(true);
+
+const Frozen = memo(
+  ({children}: {when: boolean; children: ReactNode}) => children,
+  (_before, {when}) => when,
+);
 
 /** A page that keeps its state, but not the screen or the crown, while another covers it. */
 export function Layer({
@@ -14,7 +19,9 @@ export function Layer({
   const isOnTop = useContext(IsOnTop) && !covered;
   return (
     <IsOnTop value={isOnTop}>
-      <View className={covered ? 'hidden' : 'flex-1'}>{children}</View>
+      <View className={covered ? 'hidden' : 'flex-1'}>
+        <Frozen when={covered}>{children}</Frozen>
+      </View>
     </IsOnTop>
   );
 }

@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {fieldList, type FoldProps} from '../../../components/form/fieldList';
 import type {ChoiceField, ToggleField} from '../../../components/form/fields';
@@ -20,7 +20,6 @@ const Toggle = ({label, on, toggle}: ToggleField) => (
 
 /** Each tap moves to the next option; the dots show how many there are. */
 function Choice({label, options}: ChoiceField) {
-  const {t} = useTranslation();
   const chosen = options.findIndex(option => option.chosen);
   const dots = (
     <View className="mr-1 max-w-6.5 flex-row flex-wrap justify-end gap-0.5">

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Glow} from '../../../components/Glow';
 import {PillButton, type Action} from '../../../components/PillButton';
@@ -28,7 +28,6 @@ interface Props {
 
 /** A page that opens with a match's outcome, scores and figures. */
 export function WatchResult({entry, workout, actions = [], children}: Props) {
-  const {t} = useTranslation();
   const outcome = outcomeOf(entry.match);
   return (
     <>

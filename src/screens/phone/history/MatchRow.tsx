@@ -1,0 +1,25 @@
+import {memo} from 'react';
+import {useDeleteMatch} from '../../../hooks/useDeleteMatch';
+import type {HistoryEntry} from '../../../models/digest';
+import {QuestionSheet} from '../parts/QuestionSheet';
+import {usePhoneNavigation} from '../routes';
+import {MatchCard} from './MatchCard';
+import {SwipeToDelete} from './SwipeToDelete';
+
+export const MatchRow = memo(function MatchRow({entry}: {entry: HistoryEntry}) {
+  const {id} = entry.match;
+  const navigation = usePhoneNavigation();
+  const {question, askToDelete} = useDeleteMatch(id);
+  return (
+    <>
+      <SwipeToDelete onDelete={askToDelete}>
+        <MatchCard
+          entry={entry}
+          onOpen={() => navigation.navigate('Detail', {id})}
+          onDelete={askToDelete}
+        />
+      </SwipeToDelete>
+      <QuestionSheet question={question} />
+    </>
+  );
+});
