@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import {Pressable, type PressableProps} from 'react-native';
 import {pressGuard} from './pressGuard';
-import {pressOnSpace} from './spaceKey';
+import {pressStart} from './pressStart';
 
 export const pressLook = (disabled?: boolean | null) =>
   disabled ? 'select-none opacity-30' : 'select-none active:opacity-80';
@@ -16,9 +16,9 @@ export function Tappable({onPress, className, ...pressable}: TappableProps) {
     <Pressable
       role="button"
       className={clsx(pressLook(pressable.disabled), className)}
-      onPressIn={pressGuard.begin}
+
       onPress={() => pressGuard.finish() && onPress()}
-      {...(pressable.role && pressOnSpace(onPress))}
+      {...pressStart(pressable.role && onPress)}
       {...pressable}
     />
   );

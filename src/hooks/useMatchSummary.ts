@@ -1,6 +1,7 @@
 import {t} from 'i18next';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import type {Action} from '../components/PillButton';
+import {useFirstMoments} from '../components/useFirstMoments';
 import {asPlayed, digestOf} from '../engine';
 import type {HistoryEntry} from '../models/digest';
 import type {MatchRecord} from '../models/match';
@@ -17,21 +18,18 @@ export function useMatchSummary(record: MatchRecord) {
     [record],
   );
 
-  const [disabled, setDisabled] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setDisabled(false), STRAY_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const disabled = useFirstMoments(STRAY_TAP_MS);
 
-  const actions: Action[] = [
-    {label: t('action.done'), onPress: dismiss, disabled},
-  ];
-  if (record.match.state === 'finished')
-    actions.push({
-      label: t('summary.undoLast'),
-      variant: 'soft',
-      onPress: undo,
-      disabled,
-    });
-  return {entry, actions};
+  const done: Action = {label: t('action.done'), onPress: dismiss, disabled};
+  const undoLast: Action = {
+    label: t('summary.undoLast'),
+    variant: 'soft',
+    onPress: undo,
+    disabled,
+  };
+  return {
+    entry,
+    done,
+    undo: record.match.state === 'finished' ? undoLast : null,
+  };
 }

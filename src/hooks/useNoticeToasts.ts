@@ -5,30 +5,21 @@ import {useStore} from 'zustand';
 import type {Notice} from '../store/notices';
 import {useTapside} from './useStores';
 
-const news = (text1: string): ToastShowParams => ({
-  type: 'info',
-  text1,
-  visibilityTime: 2500,
-});
-const trouble = (text1: string): ToastShowParams => ({
-  type: 'error',
-  text1,
-  visibilityTime: 5000,
-});
+const GOOD_NEWS: Notice['kind'][] = ['matchesArrived', 'savedAgain'];
 
-function toastFor(notice: Notice) {
-  switch (notice.kind) {
-    case 'matchesArrived':
-      return news(t('notice.matchesArrived', {count: notice.count}));
-    case 'savedAgain':
-      return news(t('notice.savedAgain'));
-    case 'saveFailed':
-      return trouble(t('notice.saveFailed'));
-    case 'peerIsNewer':
-      return trouble(t('notice.peerIsNewer'));
-    case 'unreadable':
-      return trouble(t(`notice.unreadable.${notice.fault}`));
-  }
+/** `text1` is the notice in full, and `text2` in two or three words. */
+function toastFor(notice: Notice): ToastShowParams {
+  const count = notice.kind === 'matchesArrived' ? notice.count : 1;
+  const isGood = GOOD_NEWS.includes(notice.kind);
+  return {
+    type: isGood ? 'info' : 'error',
+    visibilityTime: isGood ? 2500 : 5000,
+    text1:
+      notice.kind === 'unreadable'
+        ? t(`notice.unreadable.${notice.fault}`)
+        : t(`notice.${notice.kind}`, {count}),
+    text2: t(`noticeInBrief.${notice.kind}`, {count}),
+  };
 }
 
 /** Shows each notice from storage and sync as a toast of type `info` or `error`. */

@@ -31,3 +31,6 @@ export const useSyncStatus = () =>
 
 export const useReadFault = () =>
   useStore(useTapside().notices, state => state.unreadable);
+
+export const useIsUnsaved = () =>
+  useStore(useTapside().notices, state => state.unsaved);

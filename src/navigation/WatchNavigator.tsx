@@ -117,7 +117,9 @@ export function WatchNavigator() {
   return (
     <SwipeBack enabled={!isScoring} onBack={goBack}>
       {stack.map(route => (
-        <Layer key={route.name} covered={route !== stack.at(-1)}>
+        <Layer
+          key={ended ? 'summary' : route.name}
+          covered={route !== stack.at(-1)}>
           {screenFor(route)}
         </Layer>
       ))}

@@ -11,7 +11,10 @@ export interface NoticesState {
   latest: Notice | null;
   /** Set while stored data is unreadable, so that no screen passes that off as an empty history. */
   unreadable: ReadFault | null;
+  /** True from a failed write until one succeeds. */
+  unsaved: boolean;
   post(notice: Notice): void;
+  reportUnsaved(unsaved: boolean): void;
   reportUnreadable(fault: ReadFault): void;
 }
 
@@ -19,7 +22,10 @@ export const createNoticesStore = () =>
   createStore<NoticesState>((set, get) => ({
     latest: null,
     unreadable: null,
+    unsaved: false,
     post: latest => set({latest}),
+    reportUnsaved: unsaved =>
+      set({unsaved, latest: {kind: unsaved ? 'saveFailed' : 'savedAgain'}}),
     reportUnreadable(fault) {
       if (!get().unreadable)
         set({unreadable: fault, latest: {kind: 'unreadable', fault}});

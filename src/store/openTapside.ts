@@ -15,11 +15,10 @@ export type Tapside = Awaited<ReturnType<typeof openTapside>>;
 /** The whole app without its screens. It reads only what scoring needs; `catchUp` reads the rest. */
 export async function openTapside(services: Services) {
   const notices = createNoticesStore();
-  const {post, reportUnreadable} = notices.getState();
+  const {post, reportUnreadable, reportUnsaved} = notices.getState();
   const db = createDatabase(services.storage, {
     onReadFault: reportUnreadable,
-    onWritesFailing: failing =>
-      post({kind: failing ? 'saveFailed' : 'savedAgain'}),
+    onWritesFailing: reportUnsaved,
   });
   const reportFailure = () => reportUnreadable('failed');
   await Promise.all(

@@ -51,8 +51,10 @@ for (const [device, viewport, closeMenu] of [
       page,
       top,
     }) => {
-      await touch('touchStart', me);
+      // On the watch the menu's Undo comes up under this finger.
+      await touch('touchStart', {x: me.x, y: me.y + 45});
       await top.heading('Menu').waitFor();
+      await page.waitForTimeout(400);
       await touch('touchEnd');
       await expectMenuAndNoPoint(top);
 
@@ -72,6 +74,25 @@ for (const [device, viewport, closeMenu] of [
 
       await top.swipe(top.zone('me'), 50);
       await expectMenuAndNoPoint(top);
+    });
+
+    test('the second half of a double tap scores nothing and confirms nothing', async ({
+      page,
+      top,
+    }) => {
+      await page.clock.install();
+      async function doubleTap(first, second) {
+        await top.button(first).hover();
+        await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+        await top.tap(first);
+        await second.click({force: true});
+        await page.clock.resume();
+      }
+      await top.tap('Menu');
+      await doubleTap('Reset', top.button('Reset'));
+      await top.tap('Cancel');
+      await doubleTap('Undo', top.zone('me'));
+      await top.expectCalls('1', '0');
     });
 
     test('two fingers score nothing, and the next tap counts', async ({

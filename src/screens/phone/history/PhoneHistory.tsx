@@ -5,13 +5,13 @@ import {Label} from '../../../components/Label';
 import {PillButton} from '../../../components/PillButton';
 import {groupByMonth} from '../../../engine/statistics';
 import {useSportFilter} from '../../../hooks/useSportFilter';
-import {useHistory, useReadFault} from '../../../hooks/useStores';
+import {useHistory} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
 import {writeDate} from '../../../utils/time';
 import {Backdrop} from '../parts/Backdrop';
 import {Chips} from '../parts/Chips';
-import {Note} from '../parts/Note';
 import {TabTitle, useTabScroll} from '../parts/TabPage';
+import {Troubles} from '../parts/Troubles';
 import {usePhoneNavigation} from '../routes';
 import {MatchRow} from './MatchRow';
 import {NoMatches} from './NoMatches';
@@ -44,7 +44,7 @@ export function PhoneHistory() {
   const {t} = useTranslation();
   const navigation = usePhoneNavigation();
   const entries = useHistory(state => state.entries);
-  const fault = useReadFault();
+
   const {sport, filter} = useSportFilter(t('history.all'));
   // A new filter draws one screenful first, and not the list's whole window.
   const isNewFilter = useDeferredValue(sport) !== sport;
@@ -80,9 +80,7 @@ export function PhoneHistory() {
             />
             <ResumeCard />
             {entries.length > 0 && <Chips field={filter} />}
-            {fault && items.length > 0 && (
-              <Note>{t(`notice.unreadable.${fault}`)}</Note>
-            )}
+            {items.length > 0 && <Troubles />}
           </View>
         }
         ListEmptyComponent={

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MenuGestures} from '../../../components/score/MenuGestures';
+import {TouchShield} from '../../../components/TouchShield';
 import {InPlay} from '../../../hooks/InPlay';
 import {useUndo} from '../../../hooks/useScoreboard';
 import {useEndedMatch, useLiveMatch} from '../../../hooks/useStores';
@@ -50,6 +51,7 @@ const Scoring = memo(function Scoring() {
           ]}
         />
       </View>
+      {!menuOpen && <TouchShield />}
       {menuOpen && (
         <InPlay>
           {match => (

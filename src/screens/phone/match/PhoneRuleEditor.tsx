@@ -1,6 +1,7 @@
 import {t} from 'i18next';
 import {PillButton} from '../../../components/PillButton';
 import {ScorePreview} from '../../../components/score/ScorePreview';
+import {TouchShield} from '../../../components/TouchShield';
 import {useRuleEditor} from '../../../hooks/useRuleEditor';
 import type {MatchRecord} from '../../../models/match';
 import {PhoneFields} from '../parts/PhoneFields';
@@ -15,7 +16,13 @@ export function PhoneRuleEditor({
 }) {
   const {question, ruleFields, firstServer, attempts, preview, save} =
     useRuleEditor(record, onSaved);
-  if (question) return <QuestionBody question={question} />;
+  if (question)
+    return (
+      <>
+        <QuestionBody question={question} />
+        <TouchShield />
+      </>
+    );
   return (
     <>
       <PhoneFields fields={[...ruleFields, firstServer]} attempts={attempts} />

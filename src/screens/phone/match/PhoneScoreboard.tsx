@@ -1,8 +1,9 @@
 import {clsx} from 'clsx';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {useScoreboard} from '../../../hooks/useScoreboard';
-import {useSettings} from '../../../hooks/useStores';
+import {useIsUnsaved, useSettings} from '../../../hooks/useStores';
 import {SIDES} from '../../../models/side';
 import {dotted} from '../../../utils/phrases';
 import {SpokenScore} from '../../scoring/SpokenScore';
@@ -12,11 +13,15 @@ import {PhoneZone} from './PhoneZone';
 
 function RunningScore() {
   const title = useScoreboard(board => dotted(board.title, board.tiebreak));
+  const isUnsaved = useIsUnsaved();
   const sets = useScoreboard(board => board.finishedSets);
   return (
     <View className="mx-12 h-17 items-center justify-center">
-      <Label headingLevel={1} size={12} tone="quiet">
-        {title}
+      <Label
+        headingLevel={1}
+        size={12}
+        tone={isUnsaved ? 'dangerText' : 'quiet'}>
+        {dotted(title, isUnsaved && t('noticeInBrief.saveFailed'))}
       </Label>
       <View className="flex-row flex-wrap items-center justify-center gap-x-2">
         {sets?.map((set, index) => (

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glow} from '../../../components/Glow';
+import {TouchShield} from '../../../components/TouchShield';
 import type {ColorRole} from '../../../constants/tokens';
 
 /** What every phone page stands on: a streak of its section's light, clear of status bar and keyboard. */
@@ -24,6 +25,7 @@ export function Backdrop({
       <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
         {children}
       </KeyboardAvoidingView>
+      <TouchShield />
     </View>
   );
 }

@@ -12,6 +12,7 @@ import {ScrollContent} from '../../../components/form/ScrollContent';
 import {Label} from '../../../components/Label';
 import {PaletteScope, usePalette} from '../../../components/PaletteScope';
 import {Tappable} from '../../../components/Tappable';
+import {TouchShield} from '../../../components/TouchShield';
 import {RoundButton} from './RoundButton';
 
 const SLIDE = {duration: 220};
@@ -96,6 +97,7 @@ export function Sheet({title, onClose, holdsChanges = false, children}: Props) {
               </BottomSheetScrollView>
             </BottomSheet>
           </View>
+          <TouchShield key={title} />
         </PaletteScope>
       </GestureHandlerRootView>
     </Modal>

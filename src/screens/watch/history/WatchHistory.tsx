@@ -35,7 +35,10 @@ function MatchRow({
       <Label size="small" weight="semibold" tone={OUTCOME_TONE[outcome]}>
         {t(`outcome.tag.${outcome}`)}
       </Label>
-      <SetScores scores={playedSets(digest).map(writeSet)} />
+      <SetScores
+        scores={playedSets(digest).map(writeSet)}
+        size={digest.sets.length > 3 ? 'small' : 'body'}
+      />
     </WatchRow>
   );
 }

@@ -2,7 +2,7 @@ import {t} from 'i18next';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {useScoreboard} from '../../../hooks/useScoreboard';
-import {useLiveMatch} from '../../../hooks/useStores';
+import {useIsUnsaved, useLiveMatch} from '../../../hooks/useStores';
 import type {LiveMatchState} from '../../../store/live/liveMatch';
 import type {Scoreboard} from '../../../utils/scoreboard';
 import {Tally} from '../../scoring/Tally';
@@ -48,11 +48,15 @@ function HeartRate() {
   );
 }
 
-/** The heart rate, or the changeover hint when the zones have no room for it. */
+/** The heart rate, unless writes are failing or the changeover hint has no room in the zones. */
 function TopLine({isStacked}: {isStacked: boolean}) {
   const hint = useScoreboard(board =>
     isStacked || hasBanner(board) ? board.hint : null,
   );
+  if (useIsUnsaved() && !hint)
+    return (
+      <DialText tone="dangerText">{t('noticeInBrief.saveFailed')}</DialText>
+    );
   return hint ? (
     <DialText tone="hint" weight="medium">
       {hint}

@@ -57,7 +57,7 @@ function Name({side}: {side: Side}) {
         <SetDots
           won={player.setsWon}
           needed={player.setsToWin}
-          size={(player.setsToWin > 2 ? 5 : 7) * scale}
+          size={(player.setsToWin > 2 ? 5 : 6.5) * scale}
         />
       </>
     )
@@ -74,7 +74,10 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
         className={
           isCovered || banner
             ? 'hidden'
-            : 'max-w-full flex-row items-center gap-[3px] px-0.5'
+            : clsx(
+                'max-w-full items-center gap-[3px]',
+                side === 'me' ? 'flex-row' : 'flex-row-reverse pl-0.5 pr-1',
+              )
         }>
         {children}
       </View>

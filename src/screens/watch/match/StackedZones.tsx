@@ -51,7 +51,7 @@ function ServeTile({side}: {side: Side}) {
       <View
         testID="serve"
         className="items-center rounded-[12px] bg-ink pb-0.5 pt-1"
-        style={{width: 52 * scale}}>
+        style={{width: 51 * scale}}>
         <CourtMark side={side} court={serve.court} height={10 * scale} />
         <DialText tone="chalk">{serve.brief}</DialText>
         {serve.partner !== null && (
@@ -79,10 +79,10 @@ export function StackedZones() {
           <View className="flex-1 items-end pl-1.5">
             <NameOrBanner side={side} />
           </View>
-          <View style={{width: 64 * scale}}>
+          <View style={{width: 62 * scale}}>
             <Call side={side} size={46 * scale} />
           </View>
-          <View className="pl-0.5" style={{width: 60 * scale}}>
+          <View style={{width: 64 * scale}}>
             <ServeTile side={side} />
           </View>
         </View>

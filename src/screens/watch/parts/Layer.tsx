@@ -1,5 +1,6 @@
 import {createContext, memo, useContext, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {TouchShield} from '../../../components/TouchShield';
 
 export const IsOnTop = createContext(true);
 
@@ -21,6 +22,7 @@ export function Layer({
     <IsOnTop value={isOnTop}>
       <View className={covered ? 'hidden' : 'flex-1'}>
         <Frozen when={covered}>{children}</Frozen>
+        {!covered && <TouchShield />}
       </View>
     </IsOnTop>
   );

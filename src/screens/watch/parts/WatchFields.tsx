@@ -5,6 +5,7 @@ import {fieldList, type FoldProps} from '../../../components/form/fieldList';
 import type {ChoiceField, ToggleField} from '../../../components/form/fields';
 import {SwitchTrack} from '../../../components/form/SwitchTrack';
 import {Icon} from '../../../components/Icon';
+import {Label} from '../../../components/Label';
 import {WatchRow} from './WatchRow';
 import {WatchStepper} from './WatchStepper';
 
@@ -36,11 +37,15 @@ function Choice({label, options}: ChoiceField) {
   );
   return (
     <WatchRow
-      label={label}
-      detail={options[chosen]?.label ?? t('preset.custom')}
       trailing={dots}
-      onPress={() => options[(chosen + 1) % options.length]?.choose()}
-    />
+      onPress={() => options[(chosen + 1) % options.length]?.choose()}>
+      <Label size="small" tone="quiet">
+        {label}
+      </Label>
+      <Label weight="semibold">
+        {options[chosen]?.label ?? t('preset.custom')}
+      </Label>
+    </WatchRow>
   );
 }
 

@@ -2,9 +2,9 @@ import {t} from 'i18next';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Glow} from '../../../components/Glow';
-import {PillButton, type Action} from '../../../components/PillButton';
 import {SetScores} from '../../../components/score/SetScores';
 import {OUTCOME_HUE, OUTCOME_TONE} from '../../../components/score/sideColors';
+import {useIsUnsaved} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
 import type {WorkoutSummary} from '../../../models/workout';
 import {matchFigures, workoutFigures} from '../../../utils/figures';
@@ -21,13 +21,14 @@ import {WatchNote, WatchTitle} from './WatchText';
 interface Props {
   entry: HistoryEntry;
   workout: WorkoutSummary | null;
-  /** Ahead of the workout figures, so that the first is in reach without scrolling. */
-  actions?: Action[];
+  /** Ahead of the workout figures, so that they are in reach without scrolling. */
+  actions?: ReactNode;
   children?: ReactNode;
 }
 
 /** A page that opens with a match's outcome, scores and figures. */
-export function WatchResult({entry, workout, actions = [], children}: Props) {
+export function WatchResult({entry, workout, actions, children}: Props) {
+  const isUnsaved = useIsUnsaved();
   const outcome = outcomeOf(entry.match);
   return (
     <>
@@ -53,13 +54,14 @@ export function WatchResult({entry, workout, actions = [], children}: Props) {
             />
           </View>
         </View>
+        {isUnsaved && (
+          <WatchNote tone="dangerText">{t('notice.saveFailed')}</WatchNote>
+        )}
         <FigureTiles figures={matchFigures(entry)} />
         {entry.match.workoutStatus === 'notRecorded' && (
           <WatchNote>{t('workout.notRecorded')}</WatchNote>
         )}
-        {actions.map(action => (
-          <PillButton key={action.label} {...action} />
-        ))}
+        {actions}
         {workout && <FigureTiles figures={workoutFigures(workout)} />}
         {children}
       </WatchPage>

@@ -4,22 +4,23 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {Label} from '../../../components/Label';
 import {useNoticeToasts} from '../../../hooks/useNoticeToasts';
 
-/** Taps go through it to the zones below, so a notice never costs a point. */
-const card = ({type, text1, isVisible}: ToastConfigParams<unknown>) =>
+/** One short line below the score. Taps go through it, and a screen reader hears the whole notice. */
+const pill = ({type, text1, text2, isVisible}: ToastConfigParams<unknown>) =>
   isVisible && (
     <View
       role="alert"
+      aria-label={text1}
       className={clsx(
-        'pointer-events-none w-[76%] rounded-field border bg-sheet px-2 py-1.5',
-        type === 'error' ? 'border-danger' : 'border-hint',
+        'pointer-events-none rounded-full px-2.5 py-1.5',
+        type === 'error' ? 'bg-danger' : 'bg-hint',
       )}>
-      <Label size="small" className="text-center">
-        {text1}
+      <Label size={12} weight="semibold" tone="ink">
+        {text2}
       </Label>
     </View>
   );
 
-const config = {info: card, error: card};
+const config = {info: pill, error: pill};
 
 export function WatchToasts() {
   useNoticeToasts();
@@ -27,7 +28,7 @@ export function WatchToasts() {
     <Toast
       config={config}
       position="bottom"
-      bottomOffset={34}
+      bottomOffset={18}
       swipeable={false}
     />
   );

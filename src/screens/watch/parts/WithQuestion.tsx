@@ -16,12 +16,14 @@ export function WithQuestion({
     <>
       <Layer covered={question !== null}>{children}</Layer>
       {question && (
-        <WatchPage title={question.title}>
-          <WatchNote>{question.body}</WatchNote>
-          {question.answers.map(answer => (
-            <PillButton key={answer.label} {...answer} />
-          ))}
-        </WatchPage>
+        <Layer covered={false}>
+          <WatchPage title={question.title}>
+            <WatchNote>{question.body}</WatchNote>
+            {question.answers.map(answer => (
+              <PillButton key={answer.label} {...answer} />
+            ))}
+          </WatchPage>
+        </Layer>
       )}
     </>
   );

@@ -1,0 +1,5 @@
+import {useTroubles} from '../../../hooks/useTroubles';
+import {Note} from './Note';
+
+export const Troubles = () =>
+  useTroubles().map(trouble => <Note key={trouble}>{trouble}</Note>);
