@@ -7,21 +7,13 @@ export const unitRefSchema = z.object({
 });
 export type UnitRef = z.infer<typeof unitRefSchema>;
 
-/** A unit's version: when it was edited, and by which install. */
-export const stampSchema = z.object({
-  updatedAt: z.int().nonnegative(),
-  updatedBy: z.string(),
-});
-export type Stamp = z.infer<typeof stampSchema>;
-
-export const stamped = <Value extends z.ZodType>(value: Value) =>
-  z.object({stamp: stampSchema, value});
-
 export const deviceSchema = z.object({
   installId: z.string(),
   peerId: z.string().nullable(),
   /** Drawn anew with each peer. An acknowledgement counts only if it repeats the current one. */
   pairingId: z.string(),
   lastSyncedAt: z.iso.datetime().nullable(),
+  /** The keys that could not be read when these ids were drawn. */
+  unreadable: z.array(z.string()).default([]),
 });
 export type Device = z.infer<typeof deviceSchema>;

@@ -2,7 +2,7 @@ import {defaultRules} from '../constants/presets';
 import {digestOf} from '../engine';
 import type {HistoryEntry} from '../models/digest';
 import type {Match, MatchRecord} from '../models/match';
-import type {Stamp} from '../models/syncUnit';
+import type {Stamp} from '../models/stamp';
 import type {Database} from './database';
 import {packedWinners, unpackMatch, type PackedMatch} from './packedMatch';
 
@@ -61,7 +61,6 @@ export function createArchive(db: Database) {
   const remove = (id: string) => matchTables.forEach(table => table.delete(id));
 
   return {
-    readPacked,
     remove,
     erase: () => matchTables.forEach(table => table.erase()),
 
@@ -100,6 +99,14 @@ export function createArchive(db: Database) {
         packed &&
         unpackMatch({...packed.value, match: relabelled(packed.value.match)})
       );
+    },
+
+    /** For the peer, which must not get a match without its unreadable workout. */
+    async readWhole(id: string) {
+      const packed = await readPacked(id);
+      return packed?.value.match.workoutId && !packed.value.workout
+        ? null
+        : packed;
     },
 
     put(packed: PackedMatch, stamp: Stamp) {

@@ -14,7 +14,13 @@ export interface Disk {
   store: KeyValueStore;
   queue: WriteQueue;
   keysAtLaunch(): Promise<Set<string>>;
-  onFault(fault: ReadFault): void;
+  onFault(fault: ReadFault, key: string): void;
+}
+
+export interface RecordType<Value> {
+  schema: z.ZodType<Record<string, Value>>;
+  /** Decides between two layers' records for one id. Without it the upper layer's wins. */
+  outranks?(lower: Value, upper: Value): boolean;
 }
 
 /**
@@ -24,7 +30,7 @@ export interface Disk {
 export function createDocument<Value>(
   disk: Disk,
   name: string,
-  schema: z.ZodType<Record<string, Value>>,
+  {schema, outranks}: RecordType<Value>,
 ) {
   const records = new Map<string, Value>();
   const changedBeforeLoad = new Set<string>();
@@ -32,6 +38,10 @@ export function createDocument<Value>(
   let loaded = false;
   let erased = false;
   let dropsUnreadable = false;
+
+  /** A layer that merely failed to read may yet yield tombstones, so it goes only with its records. */
+  const isDropped = ({fault}: Pick<Layer<Value>, 'fault'>) =>
+    dropsUnreadable && (erased || fault !== 'failed');
 
   const load = untilItWorks(async () => {
     const keys = await disk.keysAtLaunch();
@@ -43,9 +53,14 @@ export function createDocument<Value>(
       );
       layers.push(layer);
       if (erased) continue;
-      if (layer.fault && !dropsUnreadable) disk.onFault(layer.fault);
+      if (layer.fault && !isDropped(layer))
+        disk.onFault(layer.fault, layer.key);
       for (const [id, value] of Object.entries(stored)) {
-        if (!changedBeforeLoad.has(id)) records.set(id, value);
+        const lower = records.get(id);
+        const stays =
+          changedBeforeLoad.has(id) ||
+          (lower !== undefined && outranks?.(lower, value));
+        if (!stays) records.set(id, value);
       }
     }
     loaded = true;
@@ -56,7 +71,7 @@ export function createDocument<Value>(
     load,
     isLoaded: () => loaded,
     encode() {
-      if (dropsUnreadable) layers.forEach(layer => (layer.fault = null));
+      layers.filter(isDropped).forEach(layer => (layer.fault = null));
       if (layers.at(-1)?.fault !== null)
         layers.push({key: layerKey(name, layers.length), fault: null});
       // The top layer takes every record, and the readable ones below it are emptied.

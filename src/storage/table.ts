@@ -1,5 +1,4 @@
-import * as z from 'zod';
-import {createDocument, type Disk} from './document';
+import {createDocument, type Disk, type RecordType} from './document';
 
 const HEX_DIGITS = [...'123456789abcdef'];
 
@@ -10,19 +9,18 @@ const HEX_DIGITS = [...'123456789abcdef'];
 export function createTable<Value>(
   disk: Disk,
   name: string,
-  record: z.ZodType<Value>,
+  type: RecordType<Value>,
   size: 'small' | 'growing',
 ) {
-  const schema = z.record(z.string(), record);
   const first = createDocument(
     disk,
     size === 'small' ? name : `${name}/0`,
-    schema,
+    type,
   );
   const others = new Map(
     (size === 'small' ? [] : HEX_DIGITS).map(digit => [
       digit,
-      createDocument(disk, `${name}/${digit}`, schema),
+      createDocument(disk, `${name}/${digit}`, type),
     ]),
   );
   const parts = [first, ...others.values()];

@@ -28,7 +28,7 @@ export function createHistoryStore(archive: Archive, replica: Replica) {
   const store = createStore<HistoryState>(() => ({
     loaded: false,
     entries: [],
-    read: archive.read,
+    read: id => archive.read(id).catch(() => null),
     save: record =>
       replica.edit([
         {kind: 'match', id: record.match.id, value: packMatch(record)},

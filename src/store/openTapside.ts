@@ -1,14 +1,13 @@
-import {createStore} from 'zustand/vanilla';
 import type {Services} from '../services';
 import {createArchive} from '../storage/archive';
 import {createDatabase} from '../storage/database';
-import {connect, type SyncStatus} from '../sync/connection';
 import {createIdentity} from '../sync/identity';
 import {createReplica} from '../sync/replica';
 import {createHistoryStore} from './history';
-import {createLiveMatchStore, isInPlay} from './live/liveMatch';
-import {createNoticesStore, type Notice} from './notices';
+import {createLiveMatchStore} from './live/liveMatch';
+import {createNoticesStore} from './notices';
 import {createSettingsStore} from './settings';
+import {createSyncStore} from './sync';
 
 export type Tapside = Awaited<ReturnType<typeof openTapside>>;
 
@@ -26,39 +25,26 @@ export async function openTapside(services: Services) {
   ).catch(reportFailure);
 
   const archive = createArchive(db);
-  const identity = createIdentity(db.device);
+  const identity = createIdentity(db);
   const replica = createReplica(db, archive, identity);
   const settings = createSettingsStore(db, replica);
   const history = createHistoryStore(archive, replica);
   const live = createLiveMatchStore(db.live, services, history, settings);
-  /** The status stays null on a device that has no link. */
-  const sync = createStore<{status: SyncStatus | null}>(() => ({status: null}));
-
-  let closed = false;
-  let disconnect: (() => void) | undefined;
-
-  function postBetweenMatches(notice: Notice) {
-    if (!isInPlay(live.getState())) post(notice);
-  }
-
-  async function startSync() {
-    if (!services.link) return;
-    await replica.outbox.load();
-    if (closed) return;
-    disconnect = connect(
-      services.link,
-      {replica, identity, saved: db.queue.saved},
-      {
-        onMatchesArrived: count =>
-          postBetweenMatches({kind: 'matchesArrived', count}),
-        onStatus(status) {
-          if (status.peerIsNewer && !sync.getState().status?.peerIsNewer)
-            postBetweenMatches({kind: 'peerIsNewer'});
-          sync.setState({status});
-        },
-      },
-    );
-  }
+  // The summary of a deleted match closes, so that its Undo cannot bring the match back.
+  replica.subscribe(changed => {
+    const {current, dismiss} = live.getState();
+    if (
+      changed.some(
+        ({kind, id}) => kind === 'deletion' && id === current?.record.match.id,
+      )
+    )
+      dismiss();
+  });
+  const sync = createSyncStore(
+    {replica, identity, saved: db.queue.saved},
+    live,
+    post,
+  );
 
   return {
     live,
@@ -70,7 +56,11 @@ export async function openTapside(services: Services) {
     hasLink: services.link !== undefined,
 
     /** Reads the history, then starts to sync. Call it once, after the first screen is drawn. */
-    catchUp: () => history.load().then(startSync).catch(reportFailure),
+    catchUp: () =>
+      history
+        .load()
+        .then(() => services.link && sync.start(services.link))
+        .catch(reportFailure),
     retryWrites: db.queue.flush,
     saved: db.queue.saved,
 
@@ -85,8 +75,7 @@ export async function openTapside(services: Services) {
     },
 
     close() {
-      closed = true;
-      disconnect?.();
+      sync.stop();
       db.queue.close();
     },
   };

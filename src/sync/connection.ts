@@ -48,13 +48,15 @@ export function connect(
     sender.sendNow();
   }
 
-  function handle(message: Message) {
+  async function handle(message: Message) {
     if (message.from !== identity.get().peerId) meet(message.from);
-    identity.update({lastSyncedAt: new Date().toISOString()});
-    if (message.type === 'units')
-      void receive(message).then(sender.onPeerAwake);
-    else if (message.pairingId === identity.get().pairingId)
+    if (message.type === 'units') {
+      await receive(message);
+      sender.onPeerAwake();
+    } else if (message.pairingId === identity.get().pairingId)
       sender.onAck(message);
+    identity.update({lastSyncedAt: new Date().toISOString()});
+    report();
   }
 
   replica.subscribe((_changed, origin) => {
@@ -74,7 +76,7 @@ export function connect(
       const message = decodeMessage(text);
       if (message === 'malformed') return;
       peerIsNewer = message === 'newer';
-      if (message !== 'newer') handle(message);
+      if (message !== 'newer') void handle(message);
       report();
     },
   });

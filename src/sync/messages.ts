@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {stampSchema, unitRefSchema} from '../models/syncUnit';
+import {stampSchema} from '../models/stamp';
+import {unitRefSchema} from '../models/syncUnit';
 
 const PROTOCOL_VERSION = 1;
 export const FRAME_LIMIT = 48_000;

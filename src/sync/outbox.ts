@@ -10,6 +10,7 @@ export const createOutbox = (table: Database['outbox']) => ({
   load: table.load,
   refs: table.values,
   count: table.count,
+  clear: () => table.ids().forEach(table.delete),
   has: (ref: UnitRef) => table.get(outboxKey(ref)) !== undefined,
   add: ({kind, id}: UnitRef) => table.set(outboxKey({kind, id}), {kind, id}),
   remove: (ref: UnitRef) => table.delete(outboxKey(ref)),

@@ -19,12 +19,13 @@ export function createReceiver(
     }
 
     arrived += replica.receive(units);
+    await saved();
+
     if (arrived > 0 && !message.more) {
       onMatchesArrived(arrived);
       arrived = 0;
     }
 
-    await saved();
     post({
       type: 'ack',
       from: identity.get().installId,

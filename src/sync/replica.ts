@@ -1,9 +1,9 @@
-import {unitRefSchema, type Stamp, type UnitRef} from '../models/syncUnit';
+import {isLater, stampAfter, type Stamp} from '../models/stamp';
+import {unitRefSchema, type UnitRef} from '../models/syncUnit';
 import type {Archive} from '../storage/archive';
 import type {Database} from '../storage/database';
 import type {Identity} from './identity';
 import {createOutbox} from './outbox';
-import {isLater, stampAfter} from './stamps';
 import type {Edit, Unit} from './units';
 
 type ChangeListener = (changed: Unit[], origin: 'here' | 'peer') => void;
@@ -93,12 +93,13 @@ export function createReplica(
     async read(ref: UnitRef) {
       const record =
         ref.kind === 'match'
-          ? await archive.readPacked(ref.id)
+          ? await archive.readWhole(ref.id)
           : tables[ref.kind].get(ref.id);
       return record ? {...ref, ...record} : null;
     },
 
     queueEverything() {
+      outbox.clear();
       for (const kind of unitRefSchema.shape.kind.options) {
         tables[kind].ids().forEach(id => outbox.add({kind, id}));
       }

@@ -12,12 +12,24 @@ jest.mock('uuid', () => ({
       .v4({random: Uint8Array.from({length: 16}, () => mockRandom() * 256)}),
 }));
 
+// Frames of about two matches, so that most outboxes need several.
+jest.mock('../../src/sync/messages', () => ({
+  ...jest.requireActual('../../src/sync/messages'),
+  FRAME_LIMIT: 2500,
+}));
+
 fakeTheClock();
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 100);
 const STEPS = 60;
 const CLOCK_OFFSET = {watch: 0, phone: 24 * 60 * 60 * 1000};
 const other = name => (name === 'watch' ? 'phone' : 'watch');
+
+/** Every typed name is unique, so one that has been replaced must never be seen again. */
+const namesOn = device =>
+  [...device.opponents, device.settings.defaultOpponent].filter(name =>
+    name.startsWith('Name'),
+  );
 
 async function runSchedule(random) {
   const link = createMemoryLink();
@@ -37,15 +49,28 @@ async function runSchedule(random) {
   const edits = [
     device => device.finishMatch(),
     device => device.finishMatch(),
-    (device, ids) =>
-      ids.length > 0 &&
-      device.history.rename(pick(random, ids), `Name ${random()}`),
-    (device, ids) =>
-      ids.length > 0 && device.history.remove([pick(random, ids)]),
-    device => random() < 0.25 && device.app.deleteAllData(),
-    device => device.settings.change('defaultOpponent', `Name ${random()}`),
-    device => device.settings.change('hintsDefault', random() < 0.5),
-    device => {
+    function rename(device, ids) {
+      if (ids.length === 0) return;
+      const name = `Name ${random()}`;
+      device.history.rename(pick(random, ids), name);
+      assert(device.opponents.includes(name), 'A rename did not take');
+    },
+    function remove(device, ids) {
+      if (ids.length === 0) return;
+      device.history.remove([pick(random, ids)]);
+      assert.equal(device.opponents.length, ids.length - 1);
+    },
+    function removeAll(device) {
+      if (random() > 0.25) return;
+      device.app.deleteAllData();
+      assert.deepEqual([device.opponents, namesOn(device)], [[], []]);
+    },
+    function changeSetting(device) {
+      const name = `Name ${random()}`;
+      device.settings.change('defaultOpponent', name);
+      assert.equal(device.settings.defaultOpponent, name);
+    },
+    function reopenAndWin(device) {
       device.live.undo();
       device.play('om');
     },
@@ -86,12 +111,15 @@ async function runSchedule(random) {
   }
 
   function checkAndRemember(name) {
-    const ids = idsOn(name);
+    const ids = [...idsOn(name), ...namesOn(devices[name])];
     const {held, deleted} = memory[name];
-    assert(!ids.some(id => deleted.has(id)), 'A deleted match came back');
+    assert(
+      !ids.some(id => deleted.has(id)),
+      'A deleted match or a replaced name came back',
+    );
     const gone = [...held].filter(id => !ids.includes(id));
     assert(
-      gone.every(id => userDeleted.has(id)),
+      gone.every(id => userDeleted.has(id) || id.startsWith('Name')),
       'A stored match was lost',
     );
     gone.forEach(id => deleted.add(id));

@@ -1,7 +1,6 @@
 import {addToHistory, sampleMatches} from '../../dev/sampleMatches';
 import {fakeTheClock, launch, settle} from '../support/device';
 import {createMemoryLink} from '../support/memoryLink';
-import {level} from '../support/rallies';
 
 fakeTheClock();
 
@@ -217,11 +216,13 @@ test('a reinstalled device gets a long history once, in small frames, with one n
   ).toBeLessThan(350);
 });
 
-test('matches arrive silently during play', async () => {
+test('notices wait until a match in play is over', async () => {
   await phone.start('tennis');
   await watch.finishMatch();
   await exchange();
   expect([phone.opponents, phone.notices]).toEqual([['Sam'], []]);
+  phone.live.discard();
+  expect(phone.notices).toEqual([{kind: 'matchesArrived', count: 1}]);
 });
 
 test.each([
@@ -258,19 +259,41 @@ test.each([
   },
 );
 
-test('a refused unit stays in the outbox and holds up no other', async () => {
-  await watch.finishMatch('Spoilt');
-  await watch.finishMatch('Sound');
-  const message = await intercept();
-  link.deliver({...message, text: message.text.replace('"Spoilt"', '7')});
-  await exchange();
-  expect([phone.opponents, watch.sync.waiting]).toEqual([['Sound'], 1]);
-});
+test.each([
+  ['a name that is a number', unit => (unit.value.match.opponentLabel = 7)],
+  [
+    'a name that is too long',
+    unit => (unit.value.match.opponentLabel = 'x'.repeat(31)),
+  ],
+  ['a result without a winner', unit => (unit.value.match.winner = null)],
+  [
+    'a stamp beyond all dates',
+    unit => (unit.stamp.updatedAt = Number.MAX_SAFE_INTEGER),
+  ],
+])(
+  'a unit with %s is refused, stays in the outbox and holds up no other',
+  async (_fault, spoil) => {
+    await watch.finishMatch('Spoilt');
+    await watch.finishMatch('Sound');
+    const message = await intercept();
+    link.deliver(
+      rewritten(message, frame => {
+        spoil(
+          frame.units.find(
+            unit => unit.value.match?.opponentLabel === 'Spoilt',
+          ),
+        );
+        return frame;
+      }),
+    );
+    await exchange();
+    expect([phone.opponents, watch.sync.waiting]).toEqual([['Sound'], 1]);
+  },
+);
 
 test('a match too large for any frame holds up no other', async () => {
-  await watch.start('tennis', {opponentLabel: 'x'.repeat(50_000)});
-  watch.play(level(2));
-  watch.live.saveUnfinished();
+  const [record] = sampleMatches({count: 1});
+  watch.history.save({...record, points: Array(30_000).fill(record.points[0])});
   await watch.finishMatch('Sound');
   await exchange();
   expect([phone.opponents, watch.sync.waiting]).toEqual([['Sound'], 1]);
@@ -286,4 +309,83 @@ test('a device without a link has no status, and sends everything once it gets o
   await launch({storage: alone.storage, link: link.watch});
   await exchange();
   expect(phone.opponents).toEqual(['Sam']);
+});
+
+test('the summary of a match deleted on the other device closes', async () => {
+  const id = await watch.finishMatch();
+  await exchange();
+  phone.history.remove([id]);
+  await exchange();
+  expect(watch.live.current).toBeNull();
+});
+
+describe('with unreadable storage', () => {
+  /** Relaunches while keys with this prefix fail to read. */
+  async function relaunchWithout(device, prefix) {
+    await settle();
+    device.storage.failRead = key => key.startsWith(prefix);
+    return device.relaunch();
+  }
+
+  test('a damaged document is restored from the other device, once', async () => {
+    const id = await watch.finishMatch();
+    await exchange();
+    phone.storage.data[`matches/${id[0]}`] = '?';
+    phone = await phone.relaunch();
+    await exchange();
+    expect(phone.opponents).toEqual(['Sam']);
+
+    phone = await phone.relaunch();
+    expect(
+      (await exchange()).flatMap(({text}) => JSON.parse(text).units ?? []),
+    ).toEqual([]);
+  });
+
+  test.each(['outbox', 'workouts', 'matches'])(
+    'a match arrives whole after %s failed to read',
+    async prefix => {
+      link.setConnected(false);
+      const record = sampleMatches().find(({workout}) => workout);
+      watch.history.save(record);
+      watch = await relaunchWithout(watch, prefix);
+      link.setConnected(true);
+      await exchange();
+      watch = await relaunchWithout(watch, 'nothing');
+      await exchange();
+      expect(await phone.history.read(record.match.id)).toEqual(record);
+    },
+  );
+
+  test('the later setting still wins once it reads again', async () => {
+    link.setConnected(false);
+    watch.settings.change('defaultOpponent', 'Earlier');
+    jest.advanceTimersByTime(1);
+    phone.settings.change('defaultOpponent', 'Later');
+    phone = await relaunchWithout(phone, 'settings');
+    link.setConnected(true);
+    await exchange();
+    phone = await relaunchWithout(phone, 'nothing');
+    await exchange();
+    expect([
+      watch.settings.defaultOpponent,
+      phone.settings.defaultOpponent,
+    ]).toEqual(['Later', 'Later']);
+  });
+
+  test('deleting all data keeps tombstones that merely failed to read', async () => {
+    const id = await watch.finishMatch();
+    await exchange();
+    link.setConnected(false);
+    phone.history.remove([id]);
+    phone = await relaunchWithout(phone, 'tombstones');
+    phone.app.deleteAllData();
+    phone = await relaunchWithout(phone, 'nothing');
+    link.setConnected(true);
+    await exchange();
+    expect([watch.opponents, phone.opponents, phone.sync.waiting]).toEqual([
+      [],
+      [],
+      0,
+    ]);
+  });
 });

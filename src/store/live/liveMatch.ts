@@ -104,7 +104,7 @@ export function createLiveMatchStore(
   function reopen(record: MatchRecord) {
     const {id, workoutStatus, opponentLabel} = record.match;
     const saved = history.getState().entries.find(({match}) => match.id === id);
-    history.getState().remove([id]);
+
     return withMatch(underNewId(record), {
       state: 'inProgress',
       endedAt: null,
@@ -143,6 +143,8 @@ export function createLiveMatchStore(
           point.seq,
         ),
       );
+      if (current.position.winner)
+        history.getState().remove([current.record.match.id]);
       store.setState({
         undone: [...undone, {point, choices: current.record.choices}],
       });

@@ -1,4 +1,14 @@
-import type {Stamp} from '../models/syncUnit';
+import * as z from 'zod';
+
+/** A unit's version: when it was edited, and by which install. */
+export const stampSchema = z.object({
+  updatedAt: z.int().nonnegative(),
+  updatedBy: z.string(),
+});
+export type Stamp = z.infer<typeof stampSchema>;
+
+export const stamped = <Value extends z.ZodType>(value: Value) =>
+  z.object({stamp: stampSchema, value});
 
 /** An edit always outranks the version that it was made on, even on a clock that runs behind. */
 export const stampAfter = (
