@@ -25,7 +25,7 @@ export function useSidewaysSwipe({
   const gesture = usePanGesture({
     enabled,
     disableReanimated: true,
-    activeOffsetX: SLOP_DP * direction,
+    activeOffsetX: [-SLOP_DP, SLOP_DP],
     failOffsetY: [-SLOP_DP, SLOP_DP],
     onActivate() {
       pressGuard.spoil();

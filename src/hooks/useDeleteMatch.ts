@@ -1,18 +1,30 @@
 import {t} from 'i18next';
+import type {HistoryEntry} from '../models/digest';
+import {dotted} from '../utils/phrases';
+import {writeSets} from '../utils/scoreWords';
+import {writeDate} from '../utils/time';
 import {useQuestion} from './useQuestion';
-import {useHistory} from './useStores';
+import {useTapside} from './useStores';
 
-export function useDeleteMatch(id: string) {
-  const remove = useHistory(state => state.remove);
+export function useDeleteMatch() {
+  const {remove} = useTapside().history.getState();
   const {question, ask} = useQuestion();
 
-  const askToDelete = () =>
-    ask(t('history.deleteTitle'), t('history.deleteBody'), [
-      {
-        label: t('action.delete'),
-        variant: 'danger',
-        onPress: () => remove([id]),
-      },
-    ]);
+  const askToDelete = ({match, digest}: HistoryEntry) =>
+    ask(
+      t('history.deleteTitle'),
+      dotted(
+        match.opponentLabel,
+        writeSets(digest).join(', '),
+        writeDate(match.startedAt, 'day'),
+      ),
+      [
+        {
+          label: t('action.delete'),
+          variant: 'danger',
+          onPress: () => remove([match.id]),
+        },
+      ],
+    );
   return {question, askToDelete};
 }

@@ -1,7 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {enableScreens} from 'react-native-screens';
 import {usePalette} from '../components/PaletteScope';
@@ -24,8 +27,6 @@ enableScreens();
 
 const Stack = createNativeStackNavigator<PhoneRoutes>();
 const Tab = createBottomTabNavigator<PhoneTabs>();
-
-const RESUMED = {routes: [{name: 'Tabs'}, {name: 'Match'}]};
 
 function Tabs() {
   const {t} = useTranslation();
@@ -57,14 +58,17 @@ export function PhoneNavigator() {
   const {t} = useTranslation();
   const {live} = useTapside();
   const {page} = usePalette();
-  const [initialState] = useState(() =>
-    isInPlay(live.getState()) ? RESUMED : undefined,
-  );
+  const navigation = useNavigationContainerRef<PhoneRoutes>();
+
+  function resumeMatch() {
+    if (isInPlay(live.getState())) navigation.navigate('Match');
+  }
 
   return (
     <NavigationContainer
       linking={linking}
-      initialState={initialState}
+      ref={navigation}
+      onReady={resumeMatch}
       theme={{
         ...DefaultTheme,
         colors: {...DefaultTheme.colors, background: page},

@@ -32,9 +32,12 @@ export const playedSets = ({
   openSet,
 }: Pick<Digest, 'sets' | 'openSet'>) => (openSet ? [...sets, openSet] : sets);
 
+export const writeSets = (digest: Pick<Digest, 'sets' | 'openSet'>) =>
+  playedSets(digest).map(writeSet);
+
 /** Every set so far, and the points of a tennis or padel game in play. */
 export function writePosition({score, openSet, calls, rallies}: Position) {
-  const sets = playedSets({sets: score.sets, openSet}).map(writeSet);
+  const sets = writeSets({sets: score.sets, openSet});
   const showsPoints =
     rallies === 0 ||
     (score.race.kind === 'game' && bothSides(score.points) > 0);

@@ -65,6 +65,6 @@ describe("an opponent's name", () => {
     expect(errorsOf(opponentLabelSchema, 'a'.repeat(31))).toEqual([
       'nameTooLong',
     ]);
-    expect(errorsOf(opponentLabelSchema, '  ')).toEqual(['nameMissing']);
+    expect(errorsOf(opponentLabelSchema, ' \u200B ')).toEqual(['nameMissing']);
   });
 });

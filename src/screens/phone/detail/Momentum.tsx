@@ -11,7 +11,7 @@ import {Card, useCardWidth} from '../parts/Card';
 
 const HEIGHT = 110;
 const MARGIN = 4;
-/** Narrower sets are labelled with their number alone. */
+/** With a set narrower than this, all are labelled with their number alone. */
 const WORD_WIDTH = 56;
 
 /** My lead in points after each rally: lime above level, periwinkle below. */
@@ -31,6 +31,7 @@ export function Momentum({
   const perPoint = (HEIGHT - 2 * MARGIN) / (largest.me + largest.opp);
   const level = MARGIN + largest.me * perPoint;
   const line = `M${leads.map((lead, index) => `${(index * perRally).toFixed(1)} ${(level - lead * perPoint).toFixed(1)}`).join('L')}`;
+  const isCrowded = sets.some(({rallies}) => rallies * perRally < WORD_WIDTH);
   const halves = [
     {
       clip: `${id}me`,
@@ -99,7 +100,7 @@ export function Momentum({
               tone="quiet"
               className="text-center"
               style={{width: rallies * perRally}}>
-              {rallies * perRally < WORD_WIDTH
+              {isCrowded
                 ? index + 1
                 : t(`unit.${SPORTS[match.sport].unit}`, {number: index + 1})}
             </Label>

@@ -25,7 +25,7 @@ export function PhoneDetail({navigation, route}: PhoneScreenProps<'Detail'>) {
   const {entry, record} = useSavedMatch(route.params.id, () =>
     navigation.popTo('Tabs'),
   );
-  const {question, askToDelete} = useDeleteMatch(route.params.id);
+  const {question, askToDelete} = useDeleteMatch();
   const {solidity, scrollProps} = useHeaderScroll();
   const [renaming, setRenaming] = useState(false);
   const width = useCardWidth();
@@ -49,7 +49,7 @@ export function PhoneDetail({navigation, route}: PhoneScreenProps<'Detail'>) {
               icon="trash"
               tone="dangerText"
               label={t('action.delete')}
-              onPress={askToDelete}
+              onPress={() => askToDelete(entry)}
             />
           </>
         }

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {useBackKey} from '../../../components/useBackKey';
 import {useNameForm} from '../../../hooks/useNameForm';
 import {useHistory} from '../../../hooks/useStores';
 import type {Match} from '../../../models/match';
@@ -6,6 +7,7 @@ import {ButtonPair} from '../parts/ButtonPair';
 import {NameField} from '../parts/NameField';
 
 export function RenameForm({match, onClose}: {match: Match; onClose(): void}) {
+  useBackKey(onClose);
   const rename = useHistory(state => state.rename);
   const {control, save} = useNameForm(match.opponentLabel, name => {
     if (name !== match.opponentLabel) rename(match.id, name);

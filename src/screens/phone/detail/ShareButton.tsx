@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Label} from '../../../components/Label';
 import type {HistoryEntry} from '../../../models/digest';
 import {dotted} from '../../../utils/phrases';
-import {outcomeOf, playedSets, writeSet} from '../../../utils/scoreWords';
+import {outcomeOf, writeSets} from '../../../utils/scoreWords';
 import {writeDate, writeDuration} from '../../../utils/time';
 import {Card} from '../parts/Card';
 import {RoundButton} from '../parts/RoundButton';
@@ -18,7 +18,7 @@ export function ShareButton({entry: {match, digest}}: {entry: HistoryEntry}) {
   const text = [
     t(`detail.shared.${outcomeOf(match)}`, {
       name: match.opponentLabel,
-      scores: playedSets(digest).map(writeSet).join(', '),
+      scores: writeSets(digest).join(', '),
     }),
     dotted(
       t(`sport.${match.sport}`),

@@ -5,7 +5,7 @@ import {Label} from '../../../components/Label';
 import {SetScores} from '../../../components/score/SetScores';
 import {Tappable} from '../../../components/Tappable';
 import type {HistoryEntry} from '../../../models/digest';
-import {outcomeOf, playedSets, writeSet} from '../../../utils/scoreWords';
+import {outcomeOf, writeSets} from '../../../utils/scoreWords';
 import {writeDate} from '../../../utils/time';
 import {CARD, CARD_SHADOW} from '../parts/Card';
 import {IconWell} from '../parts/IconWell';
@@ -22,7 +22,7 @@ interface Props {
 export function MatchCard({entry: {match, digest}, onOpen, onDelete}: Props) {
   const outcome = outcomeOf(match);
   const result = t(`outcome.tag.${outcome}`);
-  const scores = playedSets(digest).map(writeSet);
+  const scores = writeSets(digest);
   const day = writeDate(match.startedAt, 'day');
 
   return (
@@ -38,7 +38,7 @@ export function MatchCard({entry: {match, digest}, onOpen, onDelete}: Props) {
       accessibilityActions={[{name: 'delete', label: t('action.delete')}]}
       onAccessibilityAction={onDelete}
       onPress={onOpen}
-      onLongPress={onDelete}
+
       className={clsx(CARD, 'flex-row items-center gap-3 p-4')}
       style={CARD_SHADOW}>
       <IconWell name={match.sport} />

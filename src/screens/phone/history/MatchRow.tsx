@@ -9,14 +9,14 @@ import {SwipeToDelete} from './SwipeToDelete';
 export const MatchRow = memo(function MatchRow({entry}: {entry: HistoryEntry}) {
   const {id} = entry.match;
   const navigation = usePhoneNavigation();
-  const {question, askToDelete} = useDeleteMatch(id);
+  const {question, askToDelete} = useDeleteMatch();
   return (
     <>
-      <SwipeToDelete onDelete={askToDelete}>
+      <SwipeToDelete onDelete={() => askToDelete(entry)}>
         <MatchCard
           entry={entry}
           onOpen={() => navigation.navigate('Detail', {id})}
-          onDelete={askToDelete}
+          onDelete={() => askToDelete(entry)}
         />
       </SwipeToDelete>
       <QuestionSheet question={question} />

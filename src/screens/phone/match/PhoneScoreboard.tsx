@@ -1,6 +1,6 @@
 import {clsx} from 'clsx';
 import {t} from 'i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {useScoreboard} from '../../../hooks/useScoreboard';
 import {useIsUnsaved, useSettings} from '../../../hooks/useStores';
@@ -10,6 +10,8 @@ import {SpokenScore} from '../../scoring/SpokenScore';
 import {Tally} from '../../scoring/Tally';
 import {InkPill} from './InkPill';
 import {PhoneZone} from './PhoneZone';
+
+const LEAST_STACKED_DP = 480;
 
 function RunningScore() {
   const title = useScoreboard(board => dotted(board.title, board.tiebreak));
@@ -36,11 +38,18 @@ function RunningScore() {
 }
 
 export function PhoneScoreboard() {
-  const narrow = useSettings(state => state.phoneLayout === 'sideBySide');
+  const isTooLowToStack = useWindowDimensions().height < LEAST_STACKED_DP;
+  const narrow =
+    useSettings(state => state.phoneLayout === 'sideBySide') &&
+    !isTooLowToStack;
   return (
     <>
       <RunningScore />
-      <View className={clsx('flex-1 gap-3', narrow && 'flex-row')}>
+      <View
+        className={clsx(
+          'flex-1 gap-3',
+          (narrow || isTooLowToStack) && 'flex-row',
+        )}>
         {SIDES.map(side => (
           <PhoneZone key={side} side={side} narrow={narrow} />
         ))}

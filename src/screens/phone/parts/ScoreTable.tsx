@@ -21,7 +21,7 @@ function Cell({set, side, finished, crowded}: CellProps) {
     <View
       className={clsx(
         'flex-row justify-center',
-        crowded ? 'min-w-6.5' : 'min-w-10',
+        crowded ? 'min-w-8.5' : 'min-w-10',
       )}>
       <Label
         size={crowded ? 'heading' : 'figure'}
@@ -51,21 +51,23 @@ export function ScoreTable({entry: {match, digest}}: {entry: HistoryEntry}) {
       key={side}
       accessible
       testID={`sets-${side}`}
-      className="min-h-8 flex-row items-center gap-0.5">
-      <View className="flex-1">
+      className="min-h-8 flex-row flex-wrap items-center justify-end">
+      <View className="min-w-24 flex-1">
         <SideName side={side} size="heading">
           {names[side]}
         </SideName>
       </View>
-      {sets.map((set, index) => (
-        <Cell
-          key={index}
-          set={set}
-          side={side}
-          finished={index < digest.sets.length}
-          crowded={sets.length > 3}
-        />
-      ))}
+      <View className="flex-row">
+        {sets.map((set, index) => (
+          <Cell
+            key={index}
+            set={set}
+            side={side}
+            finished={index < digest.sets.length}
+            crowded={sets.length > 3}
+          />
+        ))}
+      </View>
     </View>
   ));
 }

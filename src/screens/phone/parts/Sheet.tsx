@@ -3,8 +3,9 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {Modal, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -40,6 +41,12 @@ export function Sheet({title, onClose, holdsChanges = false, children}: Props) {
   const palette = usePalette();
   const {top, bottom} = useSafeAreaInsets();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => scroller.current?.scrollTo({y: 0, animated: false}), [title]);
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
 
   return (
     <Modal
@@ -75,8 +82,7 @@ export function Sheet({title, onClose, holdsChanges = false, children}: Props) {
               onClose={onClose}>
               <BottomSheetScrollView
                 ref={scroller}
-                contentContainerStyle={{paddingBottom: bottom + 20}}
-                showsVerticalScrollIndicator={false}>
+                contentContainerStyle={{paddingBottom: bottom + 20}}>
                 <ScrollContent scroller={scroller} className="gap-3 px-5">
                   <View className="flex-row items-center justify-between gap-3">
                     <Label

@@ -11,7 +11,7 @@ export const StatTiles = ({figures}: {figures: PicturedFigure[]}) => (
         key={label}
         accessible
         testID="stat"
-        className="grow basis-[40%] justify-between">
+        className="min-w-[8rem] grow basis-[40%] justify-between">
         <View className="flex-row items-center gap-2">
           <IconWell name={icon} size={32} />
           <Label size="small" tone="quiet" className="flex-1">

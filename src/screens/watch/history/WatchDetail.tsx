@@ -13,7 +13,7 @@ import {WithQuestion} from '../parts/WithQuestion';
 export function WatchDetail({id, onGone}: {id: string; onGone(): void}) {
   const {t} = useTranslation();
   const {entry, record} = useSavedMatch(id, onGone);
-  const {question, askToDelete} = useDeleteMatch(id);
+  const {question, askToDelete} = useDeleteMatch();
   if (!entry) return null;
   const {sport, opponentLabel, startedAt} = entry.match;
 
@@ -34,7 +34,7 @@ export function WatchDetail({id, onGone}: {id: string; onGone(): void}) {
           label={t('action.delete')}
           icon="trash"
           variant="danger"
-          onPress={askToDelete}
+          onPress={() => askToDelete(entry)}
         />
       </WatchResult>
     </WithQuestion>

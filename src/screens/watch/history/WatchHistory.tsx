@@ -7,7 +7,7 @@ import {OUTCOME_TONE} from '../../../components/score/sideColors';
 import {useEmptyMessage} from '../../../hooks/useEmptyMessage';
 import {useHistory} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
-import {outcomeOf, playedSets, writeSet} from '../../../utils/scoreWords';
+import {outcomeOf, writeSets} from '../../../utils/scoreWords';
 import {writeDate} from '../../../utils/time';
 import {ScrollIndicator} from '../parts/ScrollIndicator';
 import {useWristScroll} from '../parts/useWristScroll';
@@ -36,7 +36,7 @@ function MatchRow({
         {t(`outcome.tag.${outcome}`)}
       </Label>
       <SetScores
-        scores={playedSets(digest).map(writeSet)}
+        scores={writeSets(digest)}
         size={digest.sets.length > 3 ? 'small' : 'body'}
       />
     </WatchRow>

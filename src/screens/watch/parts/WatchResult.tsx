@@ -8,12 +8,7 @@ import {useIsUnsaved} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
 import type {WorkoutSummary} from '../../../models/workout';
 import {matchFigures, workoutFigures} from '../../../utils/figures';
-import {
-  outcomeOf,
-  playedSets,
-  writeOutcome,
-  writeSet,
-} from '../../../utils/scoreWords';
+import {outcomeOf, writeOutcome, writeSets} from '../../../utils/scoreWords';
 import {FigureTiles} from './FigureTiles';
 import {WatchPage} from './WatchPage';
 import {WatchNote, WatchTitle} from './WatchText';
@@ -48,10 +43,7 @@ export function WatchResult({entry, workout, actions, children}: Props) {
             {writeOutcome(entry.match)}
           </WatchTitle>
           <View className="mx-2">
-            <SetScores
-              scores={playedSets(entry.digest).map(writeSet)}
-              centred
-            />
+            <SetScores scores={writeSets(entry.digest)} centred />
           </View>
         </View>
         {isUnsaved && (
