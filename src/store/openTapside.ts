@@ -76,6 +76,7 @@ export async function openTapside(services: Services) {
 
     close() {
       sync.stop();
+      live.stopListening();
       db.queue.close();
     },
   };

@@ -27,9 +27,12 @@ const other = name => (name === 'watch' ? 'phone' : 'watch');
 
 /** Every typed name is unique, so one that has been replaced must never be seen again. */
 const namesOn = device =>
-  [...device.opponents, device.settings.defaultOpponent].filter(name =>
-    name.startsWith('Name'),
-  );
+  [
+    ...device.history.entries.map(
+      ({match}) => `${match.opponentLabel} in ${match.id}`,
+    ),
+    device.settings.defaultOpponent,
+  ].filter(name => name.startsWith('Name'));
 
 async function runSchedule(random) {
   const link = createMemoryLink();

@@ -11,16 +11,19 @@ interface Props {
 /** Poppins' figures differ in width, so two digits meet at a fixed seam and neither shifts the other. */
 export const ScoreDigits = memo(function ScoreDigits({call, size}: Props) {
   const fits = /^\d\d?$/.test(call);
+  const fontSize = fits ? size : (size * 1.8) / call.length;
+  // iOS centres digits only in a line as tall as the font's own, which the margins then take back.
   const type = {
-    size: fits ? size : (size * 1.8) / call.length,
+    size: fontSize,
     weight: 'bold',
     tone: 'ink',
+    style: {lineHeight: fontSize * 1.5},
   } as const;
   return (
     <View
       testID="call"
-      className="flex-row items-center justify-center"
-      style={{minHeight: size * 1.2, marginVertical: size * -0.2}}>
+      className="pointer-events-none flex-row items-center justify-center"
+      style={{minHeight: size * 1.5, marginVertical: size * -0.35}}>
       {fits && call.length === 2 ? (
         <>
           <Label {...type} className="flex-1 text-right">

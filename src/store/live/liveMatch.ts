@@ -205,5 +205,5 @@ export function createLiveMatchStore(
   const interrupted = [...table.values()].at(-1);
   if (interrupted) open(unpackMatch(interrupted));
   else context.recorder?.stopLeftover();
-  return store;
+  return Object.assign(store, {stopListening: () => context.recorder?.close()});
 }

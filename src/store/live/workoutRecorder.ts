@@ -20,12 +20,14 @@ export function createWorkoutRecorder(
     return run;
   }
 
-  service.subscribe({
+  const close = service.subscribe({
     onHeartRate: bpm => current && onHeartRate(bpm),
     onFailure: () => release()?.revise(withWorkoutEnded),
   });
 
   return {
+    close,
+
     begin({id, sport}: Match, revise: Revise) {
       if (current) return;
       const run = (current = {revise, started: false as boolean});

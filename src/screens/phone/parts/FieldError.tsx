@@ -5,7 +5,12 @@ import {Label} from '../../../components/Label';
 export const FieldError = ({message}: {message?: string}) => (
   <View className="min-h-4 shrink">
     {message !== undefined && (
-      <Label role="alert" size="small" weight="medium" tone="dangerText">
+      <Label
+        role="alert"
+        aria-live="assertive"
+        size="small"
+        weight="medium"
+        tone="dangerText">
         {message}
       </Label>
     )}

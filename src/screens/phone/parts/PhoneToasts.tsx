@@ -10,7 +10,7 @@ import {Note} from './Note';
 
 const card = ({type, text1, isVisible, hide}: ToastConfigParams<unknown>) =>
   isVisible && (
-    <View role="alert" className="w-full px-5">
+    <View role="alert" aria-live="assertive" className="w-full px-5">
       <Tappable onPress={hide}>
         {type === 'error' ? (
           <Note>{text1}</Note>

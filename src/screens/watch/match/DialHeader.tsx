@@ -31,6 +31,7 @@ function HeartRate() {
   if (bpm === null && !isMissing) return null;
   return (
     <View
+      accessible
       role="img"
       aria-label={
         isMissing ? t('workout.notRecorded') : t('match.heartRate', {bpm})

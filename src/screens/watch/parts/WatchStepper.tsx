@@ -32,7 +32,7 @@ export function WatchStepper({
         <StepButton field={field} by={1} />
       </View>
       {field.error !== undefined && (
-        <WatchNote role="alert" tone="dangerText">
+        <WatchNote role="alert" aria-live="assertive" tone="dangerText">
           {field.error}
         </WatchNote>
       )}

@@ -9,6 +9,7 @@ const pill = ({type, text1, text2, isVisible}: ToastConfigParams<unknown>) =>
   isVisible && (
     <View
       role="alert"
+      aria-live="assertive"
       aria-label={text1}
       className={clsx(
         'pointer-events-none rounded-full px-2.5 py-1.5',

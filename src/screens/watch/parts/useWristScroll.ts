@@ -4,17 +4,22 @@ import {useSharedValue} from 'react-native-reanimated';
 import {IsOnTop} from './Layer';
 import {useShell} from './shell';
 
+/** A scroll event this soon after a turn of the crown may describe an earlier turn. */
+const SCROLL_LAG_MS = 150;
+
 /** What a scrolling watch page needs: the crown, margins that clear a round bezel, and its progress. */
 export function useWristScroll(scrollTo: (offset: number) => void) {
   const shell = useShell();
   const isOnTop = useContext(IsOnTop);
   const {width, height} = useWindowDimensions();
   const offset = useRef(0);
+  const turnedAt = useRef(0);
   const [range, setRange] = useState(0);
   const progress = useSharedValue(0);
 
   const turn = useEffectEvent((distance: number) => {
     offset.current = Math.min(Math.max(offset.current + distance, 0), range);
+    turnedAt.current = Date.now();
     scrollTo(offset.current);
   });
   useEffect(
@@ -35,8 +40,9 @@ export function useWristScroll(scrollTo: (offset: number) => void) {
     onContentSizeChange: (_width, contentHeight) =>
       setRange(Math.max(contentHeight - height, 0)),
     onScroll({nativeEvent}) {
-      offset.current = nativeEvent.contentOffset.y;
-      progress.set(range > 0 ? Math.min(offset.current / range, 1) : 0);
+      const {y} = nativeEvent.contentOffset;
+      if (Date.now() - turnedAt.current > SCROLL_LAG_MS) offset.current = y;
+      progress.set(range > 0 ? Math.min(y / range, 1) : 0);
     },
   } satisfies ScrollViewProps;
 
