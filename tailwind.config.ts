@@ -18,13 +18,24 @@ const mapValues = <From, To>(
 const rem = (px: number) => `${px / 16}rem`;
 const halfSteps = Array.from({length: 161}, (_, index) => index / 2);
 
+const UNUSED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+];
+
 export default {
   content: ['./*.tsx', './{src,platform,dev}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types declare no export
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise every element carries some fifty unused variables, which slows each restyle.
-  experimental: {optimizeUniversalDefaults: true},
+  // Each of these would put its variables on every element, which slows every restyle.
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map(name => [name, false])),
   theme: {
     // PaletteScope gives each variable its light or dark value.
     colors: {

@@ -2,15 +2,17 @@
 import {createInterface} from 'node:readline';
 import * as z from 'zod';
 import {defaultRules} from '../src/constants/presets';
+import {SPORTS} from '../src/constants/sports';
 import {replay, replayEach, type Position} from '../src/engine';
 import {rulesSchema} from '../src/models/rules';
 import {sideSchema} from '../src/models/side';
-import {sportSchema} from '../src/models/sport';
+import {sportSchema, type Sport} from '../src/models/sport';
+import en from '../translations/en.json';
 
-const lineSchema = z.object({
+const lineSchema = z.strictObject({
   id: z.unknown().optional(),
   sport: sportSchema,
-  rules: z.looseObject({}).optional(),
+  rules: z.partialRecord(rulesSchema.keyof(), z.unknown()).optional(),
   firstServer: sideSchema,
   points: z
     .string()
@@ -34,6 +36,18 @@ const describe = ({
   changeover,
 });
 
+function rulesFor(sport: Sport, changes?: object) {
+  const usual = defaultRules(sport);
+  const rules = rulesSchema.parse({...usual, ...changes});
+  const offered: string[] = SPORTS[sport].extras;
+  const foreign = (['kind', 'doubles', 'scoring'] as const).find(
+    field => rules[field] !== usual[field] && !offered.includes(field),
+  );
+  if (foreign)
+    throw new Error(`In ${sport}, ${foreign} must be ${usual[foreign]}`);
+  return rules;
+}
+
 function trace(line: string) {
   const {id, sport, rules, firstServer, points} = lineSchema.parse(
     JSON.parse(line),
@@ -41,7 +55,7 @@ function trace(line: string) {
   const setup = {
     sport,
     firstServer,
-    rules: rulesSchema.parse({...defaultRules(sport), ...rules}),
+    rules: rulesFor(sport, rules),
   };
   const winners = [...points].map(letter => (letter === 'm' ? 'me' : 'opp'));
   const {winner, score, rallies} = replay(setup, winners);
@@ -62,7 +76,9 @@ createInterface({input: process.stdin}).on('line', line => {
     console.log(JSON.stringify(trace(line)));
   } catch (error) {
     const reason =
-      error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+      error instanceof z.ZodError
+        ? z.prettifyError(error).replace('capTooLow', en.errors.capTooLow)
+        : String(error);
     console.log(JSON.stringify({line: lineNumber, error: reason}));
     process.exitCode = 1;
   }

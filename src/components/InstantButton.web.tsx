@@ -24,7 +24,7 @@ function listenForPresses(button: HTMLElement, onPress: () => void) {
   });
   on('pointerup', event => {
     liftedAt = event.timeStamp;
-    if (event.pointerId === finger && pressGuard.finish()) onPress();
+    if (event.pointerId === finger && pressGuard.isTap()) onPress();
     finger = null;
   });
   on('click', event => event.timeStamp - liftedAt > ECHO_MS && onPress());

@@ -11,7 +11,8 @@ export const pressGuard = {
   spoil() {
     spoiled = true;
   },
-  /** Says whether the touch was a plain tap. */
+  isTap: () => !spoiled,
+  /** Ends the press, and says whether it was a plain tap. */
   finish() {
     const wasTap = !spoiled;
     spoiled = false;

@@ -14,6 +14,8 @@ export interface ServeStyle {
     | 'rightInDoubles'
     | 'none';
   partner: 'inTurn' | 'byCourt';
+  /** In doubles each player receives from one opponent only, and from the other after changing ends. */
+  fixedReceivers?: true;
 }
 
 export interface SportProfile {
@@ -26,8 +28,8 @@ export interface SportProfile {
   changeover:
     | 'oddGames'
     | 'gameEnd'
-    | 'gameEndAndPastHalf'
-    | 'gameEndAndBeforeHalf'
+    | 'gameEndAndHalfRoundedUp'
+    | 'gameEndAndHalfRoundedDown'
     | 'everySevenPoints';
   /** The hint's wording. */
   pause: 'changeEnds' | 'gameBreak';
@@ -76,7 +78,7 @@ export const SPORTS: Record<Sport, SportProfile> = {
       partner: 'byCourt',
     },
     choices: ['partner'],
-    changeover: 'gameEndAndPastHalf',
+    changeover: 'gameEndAndHalfRoundedUp',
     pause: 'changeEnds',
     bestOf: [1, 3, 5],
     extras: ['doubles', 'decidingTarget'],
@@ -90,7 +92,7 @@ export const SPORTS: Record<Sport, SportProfile> = {
       partner: 'byCourt',
     },
     choices: ['toss', 'partner'],
-    changeover: 'gameEndAndPastHalf',
+    changeover: 'gameEndAndHalfRoundedUp',
     pause: 'changeEnds',
     bestOf: [1, 3, 5],
     extras: ['doubles', 'scoring', 'decidingTarget'],
@@ -116,9 +118,10 @@ export const SPORTS: Record<Sport, SportProfile> = {
       opener: 'alternates',
       court: 'rightInDoubles',
       partner: 'inTurn',
+      fixedReceivers: true,
     },
     choices: ['partner'],
-    changeover: 'gameEndAndBeforeHalf',
+    changeover: 'gameEndAndHalfRoundedDown',
     pause: 'changeEnds',
     bestOf: [1, 3, 5, 7],
     extras: ['doubles', 'decidingTarget'],

@@ -40,9 +40,10 @@ export const CHANGEOVERS: Record<SportProfile['changeover'], ChangeoverRule> = {
 
   gameEnd,
 
-  gameEndAndPastHalf: state => gameEnd(state) || reachesHalf(state, Math.ceil),
+  gameEndAndHalfRoundedUp: state =>
+    gameEnd(state) || reachesHalf(state, Math.ceil),
 
-  gameEndAndBeforeHalf: state =>
+  gameEndAndHalfRoundedDown: state =>
     gameEnd(state) || reachesHalf(state, Math.floor),
 
   /** Every five in the deciding set, and in a single set that is as short as one. */

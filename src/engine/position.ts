@@ -4,7 +4,7 @@ import {bySide, type BySide, type Side} from '../models/side';
 import type {RuleBook} from './ruleBook';
 import {callsOf} from './scoring/calls';
 import {currentSet, type Prize, type Score} from './scoring/score';
-import {openChoices, turnsBeforeThis} from './serve/choices';
+import {isSetOpening, openChoices} from './serve/choices';
 import {nextServe, type Serve} from './serve/serve';
 import {isBreakPoint, namePrize, stakeOf, type Stakes} from './stakes';
 import type {MatchState} from './state';
@@ -34,7 +34,7 @@ export function positionOf(state: MatchState, book: RuleBook): Position {
     rallies,
     score: {...score},
     calls: callsOf(score),
-    openSet: turnsBeforeThis(state) === 0 ? null : currentSet(score, rules),
+    openSet: isSetOpening(state) ? null : currentSet(score, rules),
     serve: nextServe(state, book),
     choices: openChoices(state, book),
     stakes: bySide(side => stakeOf(state, side, book)),

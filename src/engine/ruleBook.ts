@@ -10,6 +10,7 @@ import type {MatchSetup} from './state';
 export interface RuleBook extends Pick<SportProfile, 'unit' | 'choices'> {
   onlyServerScores: boolean;
   numbersServers: boolean;
+  fixesReceivers: boolean;
   passesServe: Rotation;
   nextOpener: OpenerRule;
   court: CourtRule;
@@ -29,6 +30,7 @@ export function ruleBookFor({sport, rules}: MatchSetup): RuleBook {
     choices: profile.choices,
     onlyServerScores,
     numbersServers,
+    fixesReceivers: style.fixedReceivers === true,
     passesServe: ROTATIONS[style.rotation],
     nextOpener: OPENERS[style.opener],
     court: COURTS[style.court],

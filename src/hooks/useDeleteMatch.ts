@@ -1,7 +1,7 @@
 import {t} from 'i18next';
 import type {HistoryEntry} from '../models/digest';
 import {dotted} from '../utils/phrases';
-import {writeSets} from '../utils/scoreWords';
+import {setsInText} from '../utils/scoreWords';
 import {writeDate} from '../utils/time';
 import {useQuestion} from './useQuestion';
 import {useTapside} from './useStores';
@@ -13,11 +13,7 @@ export function useDeleteMatch() {
   const askToDelete = ({match, digest}: HistoryEntry) =>
     ask(
       t('history.deleteTitle'),
-      dotted(
-        match.opponentLabel,
-        writeSets(digest).join(', '),
-        writeDate(match.startedAt, 'day'),
-      ),
+      `${dotted(match.opponentLabel, writeDate(match.startedAt, 'day'))}\n${setsInText(digest)}`,
       [
         {
           label: t('action.delete'),

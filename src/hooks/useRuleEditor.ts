@@ -3,6 +3,7 @@ import type {Action} from '../components/PillButton';
 import {asPlayed, previewRuleChange, type Position} from '../engine';
 import type {MatchRecord} from '../models/match';
 import {SIDES} from '../models/side';
+import {writeServe} from '../utils/scoreboard';
 import {writeOutcome, writePosition} from '../utils/scoreWords';
 import {useMatchForm} from './matchForm/useMatchForm';
 import {useQuestion} from './useQuestion';
@@ -67,7 +68,9 @@ export function useRuleEditor(record: MatchRecord, onSaved: () => void) {
       ? null
       : {
           scores: writePosition(position),
-          outcome: position.winner && writeOutcome(position),
+          next: position.winner
+            ? writeOutcome(position)
+            : writeServe(record, position),
         },
     attempts: form.formState.submitCount,
     save: form.handleSubmit(save),

@@ -35,6 +35,10 @@ export const playedSets = ({
 export const writeSets = (digest: Pick<Digest, 'sets' | 'openSet'>) =>
   playedSets(digest).map(writeSet);
 
+/** For running text, with word joiners so that a line never breaks inside a score. */
+export const setsInText = (digest: Digest) =>
+  writeSets(digest).join(', ').replaceAll('–', '–\u2060');
+
 /** Every set so far, and the points of a tennis or padel game in play. */
 export function writePosition({score, openSet, calls, rallies}: Position) {
   const sets = writeSets({sets: score.sets, openSet});

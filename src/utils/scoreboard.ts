@@ -33,7 +33,8 @@ export interface Scoreboard {
   hint: string | null;
   finishedSets: string[];
   tally: BySide<number>;
-  tiebreak: string | null;
+  /** "Tiebreak", or under star point which deuce this is. */
+  phase: string | null;
   /** Side-out doubles: "4-2-1". */
   threeNumberCall: string | null;
   spoken: string;
@@ -59,6 +60,17 @@ function serveMarkerOf(
   };
 }
 
+export const writeServe = (record: MatchRecord, position: Position) =>
+  `${namesIn(record.match)[position.serve.side]}: ${serveMarkerOf(record, position).full.join(', ')}`;
+
+function phaseOf({rules}: MatchRecord, {score: {race, points}}: Position) {
+  if (race.kind === 'tiebreak' || race.kind === 'matchTiebreak')
+    return t(`race.${race.kind}`);
+  const deuces = Math.min(points.me, points.opp) - 2;
+  if (!rules.starPoint || deuces < 1) return null;
+  return deuces < 3 ? t('race.deuce', {number: deuces}) : t('rule.starPoint');
+}
+
 export function scoreboardOf(
   record: MatchRecord,
   position: Position,
@@ -79,7 +91,6 @@ export function scoreboardOf(
       : [calls[serve.side], calls[otherSide(serve.side)], serve.number].join(
           '-',
         );
-  const {kind} = score.race;
 
   return {
     title: t(`sport.${match.sport}`),
@@ -99,15 +110,12 @@ export function scoreboardOf(
     hint,
     finishedSets: score.sets.map(writeScore),
     tally: tallyOf(position),
-    tiebreak:
-      kind === 'tiebreak' || kind === 'matchTiebreak'
-        ? t(`race.${kind}`)
-        : null,
+    phase: phaseOf(record, position),
     threeNumberCall,
     spoken: phrases(
       position.lastPrize && writePosition(position).join(', '),
       `${names.me} ${calls.me}, ${names.opp} ${calls.opp}`,
-      `${names[serve.side]}: ${marker.full.join(', ')}`,
+      writeServe(record, position),
       threeNumberCall,
       banner && `${stake}: ${banner.sides.map(side => names[side]).join(', ')}`,
       hint,

@@ -58,7 +58,7 @@ for (const [device, viewport, closeMenu] of [
       await touch('touchEnd');
       await expectMenuAndNoPoint(top);
 
-      await page.mouse.move(opp.x, opp.y);
+      await top.zone('opp').hover();
       await page.mouse.down();
       await top.heading('Menu').waitFor();
       await page.mouse.up();

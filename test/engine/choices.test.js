@@ -86,3 +86,24 @@ describe("a pair's order", () => {
     ).toBe('bbbbaaaaaaaabbbb');
   });
 });
+
+describe('table tennis doubles', () => {
+  test('after the first game the first server fixes the first receiver', () => {
+    const doubles = choosing(
+      'tabletennis',
+      {doubles: true},
+      {kind: 'partner', after: 11, side: 'opp', partner: 'b'},
+    );
+    expect([offered(doubles, mine(11)), offered(doubles, mine(13))]).toEqual([
+      ['partner opp'],
+      [],
+    ]);
+    expect(doubles.partners(mine(19)).slice(11)).toBe('bbbbaaaa');
+  });
+
+  test('at 5 in the decider the receivers change their order', () => {
+    expect(
+      matchOf('tabletennis', {doubles: true, bestOf: 1}).partners(mine(10)),
+    ).toBe('aaaabb' + 'aaaa');
+  });
+});

@@ -1,6 +1,7 @@
 import '../../i18n.config';
 import {workoutFigures, writeRate} from '../../src/utils/figures';
 import {rulesInFull} from '../../src/utils/ruleWords';
+import {scoreboardOf} from '../../src/utils/scoreboard';
 import {writePosition} from '../../src/utils/scoreWords';
 import {writeDuration} from '../../src/utils/time';
 import {
@@ -78,4 +79,14 @@ test('calories that include resting burn are never called active', () => {
       totalKcal: 511.6,
     }),
   ).toEqual([{label: 'Calories', value: '512 kcal'}]);
+});
+
+test('under star point the scoreboard counts the deuces', () => {
+  const {setup, after} = matchOf('padel', {starPoint: true});
+  const record = {match: {sport: 'padel'}, rules: setup.rules};
+  expect(
+    [2, 3, 4, 5].map(
+      points => scoreboardOf(record, after(level(points))).phase,
+    ),
+  ).toEqual([null, 'Deuce 1', 'Deuce 2', 'Star point']);
 });

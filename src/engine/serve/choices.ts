@@ -1,9 +1,9 @@
 import {otherCourt, otherPartner, type ServeChoice} from '../../models/serve';
-import {bothSides, otherSide, SIDES} from '../../models/side';
+import {bothSides, otherSide, SIDES, type Side} from '../../models/side';
 import type {RuleBook} from '../ruleBook';
 import {isDecidingPoint} from '../scoring/race';
 import type {MatchState} from '../state';
-import {nextServe, openingServe} from './serve';
+import {nextServe, openingServe, swapLead} from './serve';
 
 type Offer = (state: MatchState, book: RuleBook) => ServeChoice[];
 
@@ -17,8 +17,14 @@ function otherCourtOffer(
 }
 
 /** How many turns of serve this set has seen, if one is about to begin. */
-export const turnsBeforeThis = ({score, serve}: MatchState) =>
+const turnsBeforeThis = ({score, serve}: MatchState) =>
   serve.turnRallies === 0 ? bothSides(score.games) + serve.turns : null;
+
+export const isSetOpening = (state: MatchState) => turnsBeforeThis(state) === 0;
+
+/** After the first game, fixed receivers follow from the servers' order. */
+const ordersAreLinked = ({score}: MatchState, book: RuleBook) =>
+  book.fixesReceivers && score.sets.length > 0;
 
 const OFFERS: Record<ServeChoice['kind'], Offer> = {
   /** Squash: a new server may start from either box. */
@@ -33,7 +39,7 @@ const OFFERS: Record<ServeChoice['kind'], Offer> = {
 
   /** Before any game but the first, a toss or its loser's choice may give the serve to either side. */
   toss: state =>
-    state.rallies > 0 && turnsBeforeThis(state) === 0
+    state.rallies > 0 && isSetOpening(state)
       ? [
           {
             kind: 'toss',
@@ -44,13 +50,14 @@ const OFFERS: Record<ServeChoice['kind'], Offer> = {
       : [],
 
   /** Both pairs pick their order as a set opens; the receivers may leave it until their first serve. */
-  partner: state => {
+  partner: (state, book) => {
     const {rules, serve, rallies} = state;
-    const turns = turnsBeforeThis(state);
-    return SIDES.filter(
-      side =>
-        rules.doubles && (turns === 0 || (turns === 1 && side === serve.side)),
-    ).map(side => ({
+    const mayChoose = (side: Side) =>
+      ordersAreLinked(state, book)
+        ? isSetOpening(state) && side === serve.side
+        : isSetOpening(state) ||
+          (turnsBeforeThis(state) === 1 && side === serve.side);
+    return SIDES.filter(side => rules.doubles && mayChoose(side)).map(side => ({
       kind: 'partner',
       after: rallies,
       side,
@@ -81,7 +88,10 @@ function applyChoice(state: MatchState, choice: ServeChoice, book: RuleBook) {
       state.serve = openingServe(choice.server, serve.lead);
       break;
     case 'partner':
-      serve.lead = {...serve.lead, [choice.side]: choice.partner};
+      serve.lead = swapLead(serve.lead, choice.side);
+      if (ordersAreLinked(state, book)) {
+        serve.lead = swapLead(serve.lead, otherSide(choice.side));
+      }
   }
 }
 

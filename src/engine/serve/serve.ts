@@ -39,6 +39,12 @@ export const openingServe = (
   courtSwapped: false,
 });
 
+export const swapLead = (
+  {me, opp}: BySide<Partner>,
+  side: Side,
+): BySide<Partner> =>
+  side === 'me' ? {me: otherPartner(me), opp} : {me, opp: otherPartner(opp)};
+
 /** Moves the serve on after a rally that left the game open. */
 export function continueGame(state: MatchState, winner: Side, book: RuleBook) {
   const {serve} = state;
@@ -53,10 +59,10 @@ export function continueGame(state: MatchState, winner: Side, book: RuleBook) {
     serve.turnLosses = 0;
     serve.courtSwapped = false;
   }
+  if (book.fixesReceivers && book.changesEnds(state)) {
+    serve.lead = swapLead(serve.lead, otherSide(serve.side));
+  }
 }
-
-const swapLead = ({me, opp}: BySide<Partner>, side: Side): BySide<Partner> =>
-  side === 'me' ? {me: otherPartner(me), opp} : {me, opp: otherPartner(opp)};
 
 /** In tennis and padel a pair's order runs on from game to game; a rally game starts it afresh. */
 export function openNextGame(

@@ -135,7 +135,8 @@ export function ruleFields(draft: Draft): Field[] {
       t('rule.bestOf'),
       rules.bestOf,
       numbers(SPORTS[sport].bestOf),
-      bestOf => change({bestOf}),
+      bestOf =>
+        change({bestOf, matchTiebreak: rules.matchTiebreak && bestOf > 1}),
     ),
     {
       kind: 'fold',

@@ -14,7 +14,7 @@ import {PhoneZone} from './PhoneZone';
 const LEAST_STACKED_DP = 480;
 
 function RunningScore() {
-  const title = useScoreboard(board => dotted(board.title, board.tiebreak));
+  const title = useScoreboard(board => dotted(board.title, board.phase));
   const isUnsaved = useIsUnsaved();
   const sets = useScoreboard(board => board.finishedSets);
   return (

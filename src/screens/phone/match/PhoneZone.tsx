@@ -52,7 +52,7 @@ function ServePill({side, narrow}: Props) {
           weight="semibold"
           tone="chalk"
           className={clsx('text-center', narrow ? 'w-full' : 'shrink')}>
-          {serve.full.join(narrow ? '\n' : ' · ')}
+          {serve.full.slice(-2).join(narrow ? '\n' : ' · ')}
         </Label>
       </View>
     )

@@ -4,6 +4,7 @@ import {Icon} from '../../../components/Icon';
 import {useScoreboard} from '../../../hooks/useScoreboard';
 import {useIsUnsaved, useLiveMatch} from '../../../hooks/useStores';
 import type {LiveMatchState} from '../../../store/live/liveMatch';
+import {phrases} from '../../../utils/phrases';
 import type {Scoreboard} from '../../../utils/scoreboard';
 import {Tally} from '../../scoring/Tally';
 import {hasBanner, HEADER_DP, useDialScale} from './dial';
@@ -16,12 +17,13 @@ const lacksWorkout = ({current}: LiveMatchState) =>
   current?.record.match.workoutStatus === 'notRecorded';
 
 /** The latest sets that fit beside the tally. The dots count them all, and the menu lists them all. */
-function setsThatFit({finishedSets, threeNumberCall}: Scoreboard) {
+function setsThatFit({finishedSets, phase, threeNumberCall}: Scoreboard) {
   const room = ROW_CHARACTERS - (threeNumberCall?.length ?? 3);
-  const shown = finishedSets.filter(
-    (_, index) => finishedSets.slice(index).join(' ').length <= room,
+  const all = phrases(...finishedSets, phase);
+  const shown = all.filter(
+    (_, index) => all.slice(index).join(' ').length <= room,
   );
-  return shown.length < finishedSets.length ? ['…', ...shown] : shown;
+  return shown.length < all.length && !phase ? ['…', ...shown] : shown;
 }
 
 function HeartRate() {
@@ -72,9 +74,7 @@ function SetsLine() {
   const saysNoWorkout = useLiveMatch(
     state => lacksWorkout(state) && state.current?.position.rallies === 0,
   );
-  const sets = useScoreboard(board =>
-    board.tiebreak ? [board.tiebreak] : setsThatFit(board),
-  );
+  const sets = useScoreboard(setsThatFit);
   return (
     <View className="flex-row items-center gap-1.5">
       {(saysNoWorkout ? [t('workout.notRecorded')] : sets)?.map(

@@ -57,7 +57,7 @@ function Name({side}: {side: Side}) {
         <SetDots
           won={player.setsWon}
           needed={player.setsToWin}
-          size={(player.setsToWin > 2 ? 5 : 6.5) * scale}
+          size={(player.setsToWin > 2 ? 5 : 6) * scale}
         />
       </>
     )
@@ -76,7 +76,7 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
             ? 'hidden'
             : clsx(
                 'max-w-full items-center gap-[3px]',
-                side === 'me' ? 'flex-row' : 'flex-row-reverse pl-0.5 pr-1',
+                side === 'me' ? 'flex-row' : 'flex-row-reverse pr-2',
               )
         }>
         {children}

@@ -33,7 +33,7 @@ export function WatchPicker({onPick, onResume, onOpen}: Props) {
             detail={t(`sport.${inPlay.record.match.sport}`)}
             onPress={onResume}>
             <SetScores
-              scores={writePosition(inPlay.position)}
+              scores={writePosition(inPlay.position).slice(-2)}
               size="small"
               tone="stakeText"
             />
