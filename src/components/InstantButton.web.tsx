@@ -27,6 +27,8 @@ function listenForPresses(button: HTMLElement, onPress: () => void) {
     if (event.pointerId === finger && pressGuard.isTap()) onPress();
     finger = null;
   });
+  // Spares the frame the mouse events that a browser makes up after a touch.
+  on('touchend', event => event.cancelable && event.preventDefault());
   on('click', event => event.timeStamp - liftedAt > ECHO_MS && onPress());
   return () => listening.abort();
 }

@@ -1,30 +1,36 @@
 import {startTransition, useEffect, useEffectEvent, useState} from 'react';
 import type {MatchRecord} from '../models/match';
-import {useHistory} from './useStores';
+import type {HistoryState} from '../store/history';
+import {useHistory, useTapside} from './useStores';
+
+const entryIn = ({entries}: HistoryState, id: string) =>
+  entries.find(({match}) => match.id === id);
 
 /**
  * A match in the history. `entry` is there at once; `record` follows with the points, and is null if
  * those are unreadable. `onGone` is called when the match is deleted, here or on the other device.
  */
 export function useSavedMatch(id: string, onGone: () => void) {
-  const entry = useHistory(state =>
-    state.entries.find(({match}) => match.id === id),
-  );
-  const isGone = useHistory(state => state.loaded) && !entry;
-  const read = useHistory(state => state.read);
+  const {history} = useTapside();
+  const entry = useHistory(state => entryIn(state, id));
   const [record, setRecord] = useState<MatchRecord | null>();
 
   useEffect(() => {
     if (entry)
-      void read(entry.match.id).then(whole =>
-        startTransition(() => setRecord(whole)),
-      );
-  }, [entry, read]);
+      void history
+        .getState()
+        .read(entry.match.id)
+        .then(whole => startTransition(() => setRecord(whole)));
+  }, [entry, history]);
 
-  const leave = useEffectEvent(onGone);
+  // Straight from the store, so that the page leaves in the same frame as the match.
+  const leaveIfGone = useEffectEvent((state: HistoryState) => {
+    if (state.loaded && !entryIn(state, id)) onGone();
+  });
   useEffect(() => {
-    if (isGone) leave();
-  }, [isGone]);
+    leaveIfGone(history.getState());
+    return history.subscribe(state => leaveIfGone(state));
+  }, [history]);
 
   return {entry, record};
 }

@@ -22,12 +22,15 @@ export function CourtMark({side, court, height}: Props) {
   return (
     <View
       className={clsx(
-        'overflow-hidden rounded-mark border',
+        'rounded-mark border',
         side === 'me' ? 'border-me' : 'border-opp',
-        court === 'right' && 'items-end',
       )}
-      style={{width: height * 1.6, height}}>
-      <View className={clsx('h-full w-1/2', SIDE_FILL[side])} />
-    </View>
+      style={{
+        width: height * 1.6,
+        height,
+        [court === 'right' ? 'borderRightWidth' : 'borderLeftWidth']:
+          height * 0.8,
+      }}
+    />
   );
 }

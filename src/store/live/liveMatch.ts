@@ -51,6 +51,8 @@ export interface LiveMatchState {
   dismiss(): void;
 }
 
+const NOTHING_UNDONE: LiveMatchState['undone'] = [];
+
 export const isInPlay = ({current}: Pick<LiveMatchState, 'current'>) =>
   current?.record.match.state === 'inProgress';
 
@@ -81,17 +83,17 @@ export function createLiveMatchStore(
 
   function close() {
     keeper = null;
-    store.setState({current: null, undone: []});
+    store.setState({current: null, undone: NOTHING_UNDONE});
   }
 
   /** Any change but Redo's own ends the chance to redo. */
   function play(
     change: (record: MatchRecord) => MatchRecord,
-    undone: LiveMatchState['undone'] = [],
+    undone = NOTHING_UNDONE,
   ) {
     if (!isInPlay(store.getState())) return false;
     keeper?.revise(change);
-    store.setState({undone});
+    if (undone !== store.getState().undone) store.setState({undone});
     return true;
   }
 
@@ -115,7 +117,7 @@ export function createLiveMatchStore(
 
   const store: StoreApi<LiveMatchState> = createStore((_set, get) => ({
     current: null,
-    undone: [],
+    undone: NOTHING_UNDONE,
     heartRate: null,
 
     async start(sport, form) {

@@ -2,7 +2,6 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
-import {CourtMark} from '../../../components/score/CourtMark';
 import {SetDots} from '../../../components/score/SetDots';
 import {SIDE_FILL} from '../../../components/score/sideColors';
 import {useScoreboard} from '../../../hooks/useScoreboard';
@@ -12,6 +11,7 @@ import {Call} from '../../scoring/Call';
 import {TapZone} from '../../scoring/TapZone';
 import {hasBanner, HEADER_DP, useDialScale} from './dial';
 import {DialText} from './DialText';
+import {ServingCourt, useServingPartner} from './ServingCourt';
 
 /** The row above the digits holds the names, unless one pill lies across both zones. */
 const textAcross = (board: Scoreboard) =>
@@ -96,23 +96,21 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
 }
 
 function ServePill({side}: {side: Side}) {
-  const scale = useDialScale();
-  const serve = useScoreboard(({zones}) => zones[side].serve);
+  const partner = useServingPartner(side);
   return (
-    serve && (
+    partner !== undefined && (
       <View
         testID="serve"
         className={clsx(
           'items-center rounded-[12px] bg-ink px-2',
-          !serve.partner && 'py-1',
+          !partner && 'py-1',
         )}>
         <View className="flex-row items-center gap-1">
-          <CourtMark side={side} court={serve.court} height={10 * scale} />
-          <DialText tone="chalk">{serve.brief}</DialText>
+          <ServingCourt side={side} />
         </View>
-        {serve.partner !== null && (
+        {partner !== null && (
           <DialText tone="chalk" weight="regular">
-            {serve.partner}
+            {partner}
           </DialText>
         )}
       </View>

@@ -1,6 +1,5 @@
 import {clsx} from 'clsx';
 import {View} from 'react-native';
-import {CourtMark} from '../../../components/score/CourtMark';
 import {SetDots} from '../../../components/score/SetDots';
 import {SIDE_FILL} from '../../../components/score/sideColors';
 import {useScoreboard} from '../../../hooks/useScoreboard';
@@ -9,6 +8,7 @@ import {Call} from '../../scoring/Call';
 import {TapZone} from '../../scoring/TapZone';
 import {HEADER_DP, useDialScale} from './dial';
 import {DialText} from './DialText';
+import {ServingCourt, useServingPartner} from './ServingCourt';
 
 const GAP_DP = 3;
 
@@ -45,18 +45,17 @@ function NameOrBanner({side}: {side: Side}) {
 
 function ServeTile({side}: {side: Side}) {
   const scale = useDialScale();
-  const serve = useScoreboard(({zones}) => zones[side].serve);
+  const partner = useServingPartner(side);
   return (
-    serve && (
+    partner !== undefined && (
       <View
         testID="serve"
         className="items-center rounded-[12px] bg-ink pb-0.5 pt-1"
         style={{width: 51 * scale}}>
-        <CourtMark side={side} court={serve.court} height={10 * scale} />
-        <DialText tone="chalk">{serve.brief}</DialText>
-        {serve.partner !== null && (
+        <ServingCourt side={side} />
+        {partner !== null && (
           <DialText tone="chalk" weight="regular" className="tracking-[-0.4px]">
-            {serve.partner}
+            {partner}
           </DialText>
         )}
       </View>
