@@ -3,6 +3,8 @@ import {mkdirSync, readFileSync, statSync} from 'node:fs';
 import {relative} from 'node:path';
 import {promisify} from 'node:util';
 import webpack from 'webpack';
+import devConfig from '../../dev/webpack.config';
+import {serveFolder} from './staticHost';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${{darwin: 'osx', linux: 'linux64', win32: 'win64'}[process.platform]}-bin/hermesc`;
 
@@ -13,6 +15,13 @@ export async function buildWeb(config) {
   return [...stats.compilation.modules].flatMap(({resource}) =>
     resource ? relative('.', resource) : [],
   );
+}
+
+/** Builds and serves both devices as a release would be built, but with the stand-ins. */
+export async function serveDevices() {
+  const config = devConfig({}, {mode: 'production'});
+  await buildWeb(config);
+  return serveFolder(config.output.path);
 }
 
 /** Makes a release bundle with Metro, and returns its path and the files that went into it. */
