@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import {ScrollView, View} from 'react-native';
 import type {ChoiceField} from '../../../components/form/fields';
 import {Label} from '../../../components/Label';
-import {Tappable} from '../../../components/Tappable';
+import {Radio} from './Radio';
 
 /** A sideways row of pills that runs out to the edges, `bleed` beyond its column. */
 export const Chips = ({
@@ -23,11 +23,9 @@ export const Chips = ({
         className="flex-row gap-2"
         style={{paddingHorizontal: bleed}}>
         {options.map(option => (
-          <Tappable
+          <Radio
             key={option.label}
-            role="radio"
-            aria-checked={option.chosen}
-            onPress={option.choose}
+            option={option}
             className={clsx(
               'min-h-11 justify-center rounded-full px-4',
               option.chosen ? 'bg-solid' : 'bg-soft',
@@ -37,7 +35,7 @@ export const Chips = ({
               tone={option.chosen ? 'onSolid' : 'strong'}>
               {option.label}
             </Label>
-          </Tappable>
+          </Radio>
         ))}
       </View>
     </ScrollView>

@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import type {ChoiceField} from '../../../components/form/fields';
 import {Label} from '../../../components/Label';
-import {Tappable} from '../../../components/Tappable';
 import {useCardWidth} from './Card';
+import {Radio} from './Radio';
 
 const LETTER_DP = 11;
 
@@ -31,11 +31,9 @@ export function Segments({label, options}: ChoiceField) {
           <View className="m-1 flex-1 rounded-full bg-solid" />
         </Animated.View>
         {options.map(option => (
-          <Tappable
+          <Radio
             key={option.label}
-            role="radio"
-            aria-checked={option.chosen}
-            onPress={option.choose}
+            option={option}
             className="min-h-12 flex-1 justify-center rounded-full px-0.5 py-1.5">
             <Label
               size={isTight ? 'small' : 'body'}
@@ -44,7 +42,7 @@ export function Segments({label, options}: ChoiceField) {
               className="text-center">
               {option.label}
             </Label>
-          </Tappable>
+          </Radio>
         ))}
       </View>
     </View>

@@ -4,9 +4,9 @@ import type {ChoiceField} from '../../../components/form/fields';
 import {Icon} from '../../../components/Icon';
 import {Label} from '../../../components/Label';
 import {SIDE_FILL} from '../../../components/score/sideColors';
-import {Tappable} from '../../../components/Tappable';
 import {SCORE_LAYOUTS} from '../../../models/settings';
 import {SIDES} from '../../../models/side';
+import {Radio} from '../parts/Radio';
 
 const OUTLINES = {
   phone: 'w-12 rounded-[10px] p-1',
@@ -26,11 +26,9 @@ export const LayoutPicker = ({
     <Label weight="medium">{label}</Label>
     <View role="radiogroup" aria-label={label} className="flex-row gap-2">
       {options.map((option, index) => (
-        <Tappable
+        <Radio
           key={option.label}
-          role="radio"
-          aria-checked={option.chosen}
-          onPress={option.choose}
+          option={option}
           className={clsx(
             'flex-1 items-center gap-1.5 rounded-field border-2 bg-soft p-2.5',
             option.chosen ? 'border-meMark' : 'border-transparent',
@@ -63,7 +61,7 @@ export const LayoutPicker = ({
               <Icon name="done" tone="meMark" size={18} />
             </View>
           )}
-        </Tappable>
+        </Radio>
       ))}
     </View>
   </View>

@@ -75,7 +75,7 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
           isCovered || banner
             ? 'hidden'
             : clsx(
-                'max-w-full items-center gap-[3px]',
+                'max-w-full items-center gap-1',
                 side === 'me' ? 'flex-row' : 'flex-row-reverse pr-2',
               )
         }>
