@@ -30,7 +30,13 @@ const UNUSED_PLUGINS = [
 ];
 
 export default {
-  content: ['./*.tsx', './{src,platform,dev}/**/*.{ts,tsx}'],
+  content: [
+    './App.tsx',
+    './WatchApp.tsx',
+    './src/**/*.{ts,tsx}',
+    './platform/**/*.tsx',
+    './dev/**/*.tsx',
+  ],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types declare no export
   presets: [require('nativewind/preset')],
   darkMode: 'class',
