@@ -4,6 +4,7 @@ import {Icon} from '../../src/components/Icon';
 import {Label} from '../../src/components/Label';
 import {PaletteScope} from '../../src/components/PaletteScope';
 import {PillButton} from '../../src/components/PillButton';
+import {TouchShield} from '../../src/components/TouchShield';
 import {PALETTES} from '../../src/constants/tokens';
 import {conditions} from '../conditions';
 import type {HealthAccess} from './fixedWorkout';
@@ -39,6 +40,7 @@ export function HealthPrompt() {
           <PillButton label="Deny" variant="soft" onPress={answer('denied')} />
           <PillButton label="Allow" onPress={answer('granted')} />
         </View>
+        <TouchShield />
       </PaletteScope>
     </Modal>
   );

@@ -17,12 +17,12 @@ export function OtherTab({onTakeOver}: {onTakeOver(): void}) {
           size="heading"
           weight="semibold"
           className="text-center">
-          {t('tab.title')}
+          {t('otherTab.title')}
         </Label>
         <Label size="small" tone="quiet" className="text-center">
-          {t('tab.body')}
+          {t('otherTab.body')}
         </Label>
-        <PillButton label={t('tab.takeOver')} onPress={onTakeOver} />
+        <PillButton label={t('otherTab.takeOver')} onPress={onTakeOver} />
       </View>
     </PaletteScope>
   );

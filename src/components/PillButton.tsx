@@ -25,14 +25,6 @@ export interface Action {
   instant?: boolean;
 }
 
-/** What a hook asks of the player. The watch shows it as a page, the phone as a sheet. */
-export interface Question {
-  title: string;
-  body: string;
-  answers: Action[];
-  cancel(): void;
-}
-
 export function PillButton({
   label,
   variant = 'solid',

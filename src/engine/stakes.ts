@@ -20,14 +20,14 @@ export const isBreakPoint = (state: MatchState, book: RuleBook) =>
   state.score.race.kind === 'game' &&
   stakeOf(state, otherSide(state.serve.side), book) !== null;
 
-export interface Banner {
+export interface TopStake {
   prize: Prize;
   /** Both sides, when they hold the same prize. */
   sides: Side[];
 }
 
 /** The highest stake and who holds it. */
-export function bannerOf(stakes: Stakes): Banner | null {
+export function bannerOf(stakes: Stakes): TopStake | null {
   const prize = PRIZES.filter(
     held => stakes.me === held || stakes.opp === held,
   ).at(-1);

@@ -2,7 +2,7 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {AppState} from 'react-native';
 import type {Services} from '../services';
 import {openTapside, type Tapside} from '../store/openTapside';
-import {OpenTapside} from './useStores';
+import {CurrentTapside} from './useStores';
 
 /** Opens the stores over a device's services, and shows its children once the live match is known. */
 export function TapsideScope({
@@ -30,5 +30,5 @@ export function TapsideScope({
     };
   }, [app]);
 
-  return app && <OpenTapside value={app}>{children}</OpenTapside>;
+  return app && <CurrentTapside value={app}>{children}</CurrentTapside>;
 }

@@ -1,12 +1,11 @@
 import {t} from 'i18next';
 import {toggleField} from '../components/form/fields';
 import type {IconName} from '../components/Icon';
-import {SPORTS} from '../constants/sports';
 import {NIL_ALL} from '../models/side';
 import type {ScoredMatch} from '../store/live/record';
 import type {Figure} from '../utils/figures';
 import {dotted} from '../utils/phrases';
-import {writeScore, writeSet} from '../utils/scoreWords';
+import {nameOfSet, writeScore, writeSet} from '../utils/scoreWords';
 import {serveChoiceField} from './serveChoiceField';
 import {useEndMatch} from './useEndMatch';
 import {useQuestion} from './useQuestion';
@@ -39,16 +38,14 @@ export function useMatchMenu(
       {label: t('menu.reset'), variant: 'danger', onPress: thenClose(reset)},
     ]);
 
-  const setName = (index: number) =>
-    t(`unit.${SPORTS[sport].unit}`, {number: index + 1});
   const {sets} = position.score;
   const setHistory: Figure[] = [
     ...sets.map((set, index) => ({
-      label: setName(index),
+      label: nameOfSet(sport, index),
       value: writeSet(set),
     })),
     {
-      label: dotted(setName(sets.length), t('menu.inPlay')),
+      label: dotted(nameOfSet(sport, sets.length), t('menu.inPlay')),
       value: position.openSet
         ? writeSet(position.openSet)
         : writeScore(NIL_ALL),

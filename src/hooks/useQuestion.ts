@@ -1,6 +1,14 @@
 import {t} from 'i18next';
 import {useState} from 'react';
-import type {Action, Question} from '../components/PillButton';
+import type {Action} from '../components/PillButton';
+
+/** What a hook asks of the player. The watch shows it as a page, the phone as a sheet. */
+export interface Question {
+  title: string;
+  body: string;
+  answers: Action[];
+  cancel(): void;
+}
 
 export type Ask = (title: string, body: string, answers: Action[]) => void;
 

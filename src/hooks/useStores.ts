@@ -6,9 +6,9 @@ import type {Tapside} from '../store/openTapside';
 import type {SettingsState} from '../store/settings';
 import {useProvided} from './useProvided';
 
-export const OpenTapside = createContext<Tapside | null>(null);
+export const CurrentTapside = createContext<Tapside | null>(null);
 
-export const useTapside = () => useProvided(OpenTapside);
+export const useTapside = () => useProvided(CurrentTapside);
 
 export const useLiveMatch = <Slice>(select: (state: LiveMatchState) => Slice) =>
   useStore(useTapside().live, select);

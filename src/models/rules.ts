@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const TARGETS = [11, 15, 21, 25] as const;
 const targetSchema = z.literal(TARGETS);
 
-/** One schema for setup, mid-match edits, storage and sync. Messages are keys under `errors`. */
+/** One schema for setup, mid-match edits, storage and sync.  */
 export const rulesSchema = z
   .object({
     id: z.string(),
@@ -31,7 +31,7 @@ export const rulesSchema = z
   )
   .refine(({noAd, starPoint}) => !(noAd && starPoint), {
     path: ['starPoint'],
-    error: 'twoDeuceRules',
+    error: 'Star point excludes no-ad',
   });
 
 export type Rules = z.infer<typeof rulesSchema>;

@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useBackKey} from '../components/useBackKey';
 import {InPlay} from '../hooks/InPlay';
+import type {Question} from '../hooks/useQuestion';
 import {useEndedMatch, useLiveMatch} from '../hooks/useStores';
 import type {Sport} from '../models/sport';
 import {WatchDetail} from '../screens/watch/history/WatchDetail';
@@ -8,8 +9,9 @@ import {WatchHistory} from '../screens/watch/history/WatchHistory';
 import {WatchMatch} from '../screens/watch/match/WatchMatch';
 import {WatchMenu} from '../screens/watch/menu/WatchMenu';
 import {WatchRuleEditor} from '../screens/watch/menu/WatchRuleEditor';
-import {Layer} from '../screens/watch/parts/Layer';
+import {StackedPage} from '../screens/watch/parts/StackedPage';
 import {useShell} from '../screens/watch/parts/shell';
+import {OpenQuestion} from '../screens/watch/parts/WithQuestion';
 import {WatchPicker} from '../screens/watch/picker/WatchPicker';
 import {WatchSettings} from '../screens/watch/settings/WatchSettings';
 import {WatchSetup} from '../screens/watch/setup/WatchSetup';
@@ -43,16 +45,19 @@ export function WatchNavigator() {
   const ended = useEndedMatch();
   const dismiss = useLiveMatch(state => state.dismiss);
   const [chosen, setStack] = useState(SCORING);
+  const question = useRef<Question>(null);
 
   // Once a match is over its pages close: the summary shows, and after that Home.
   const afterMatch = ended ? SCORING : HOME;
   const stack = chosen[0]?.name === 'match' && !playing ? afterMatch : chosen;
   const isScoring = playing && stack.at(-1)?.name === 'match';
   const push = (route: WatchRoute) => setStack([...stack, route]);
+  const pop = () => setStack(stack.slice(0, -1));
   const toScore = () => setStack(SCORING);
 
   function goBack() {
-    if (stack.length > 1) setStack(stack.slice(0, -1));
+    if (question.current) question.current.cancel();
+    else if (stack.length > 1) pop();
     else if (ended) dismiss();
     else if (isScoring) push({name: 'menu'});
     else shell.exit();
@@ -98,7 +103,7 @@ export function WatchNavigator() {
               <WatchRuleEditor
                 record={record}
                 onSaved={toScore}
-                onCancel={goBack}
+                onCancel={pop}
               />
             )}
           </InPlay>
@@ -106,7 +111,7 @@ export function WatchNavigator() {
       case 'history':
         return <WatchHistory onOpen={id => push({name: 'detail', id})} />;
       case 'detail':
-        return <WatchDetail id={route.id} onGone={goBack} />;
+        return <WatchDetail id={route.id} onGone={pop} />;
       case 'statistics':
         return <WatchStatistics />;
       case 'settings':
@@ -116,13 +121,15 @@ export function WatchNavigator() {
 
   return (
     <SwipeBack enabled={!isScoring} onBack={goBack}>
-      {stack.map(route => (
-        <Layer
-          key={ended ? 'summary' : route.name}
-          covered={route !== stack.at(-1)}>
-          {screenFor(route)}
-        </Layer>
-      ))}
+      <OpenQuestion value={question}>
+        {stack.map(route => (
+          <StackedPage
+            key={ended ? 'summary' : route.name}
+            covered={route !== stack.at(-1)}>
+            {screenFor(route)}
+          </StackedPage>
+        ))}
+      </OpenQuestion>
     </SwipeBack>
   );
 }

@@ -1,8 +1,10 @@
 import {t} from 'i18next';
+import {SPORTS} from '../constants/sports';
 import type {Position} from '../engine';
 import type {Digest, SetResult} from '../models/digest';
 import type {Match} from '../models/match';
 import {bothSides, type BySide} from '../models/side';
+import type {Sport} from '../models/sport';
 
 /** Written scores are always mine first. */
 export const writeScore = ({me, opp}: BySide<number | string>) =>
@@ -51,6 +53,10 @@ export function writePosition({score, openSet, calls, rallies}: Position) {
 /** Games in this set, or sets won where one race is the whole set. */
 export const tallyOf = ({score: {race, games, setsWon}}: Position) =>
   race.kind === 'rally' || race.kind === 'matchTiebreak' ? setsWon : games;
+
+/** "Set 1" or "Game 1", for index 0. */
+export const nameOfSet = (sport: Sport, index: number) =>
+  t(`unit.${SPORTS[sport].unit}`, {number: index + 1});
 
 export const namesIn = ({opponentLabel}: Match): BySide<string> => ({
   me: t('side.me'),

@@ -121,7 +121,9 @@ test('a match waits at Home, and starting another first asks what to do with it'
   watch,
 }) => {
   await open({watch: {played: [{sport: 'tennis', rallies: 'mm'}]}});
-  await watch.tap('Menu', 'Home', 'Squash', 'Cancel', 'Resume');
+  await watch.tap('Menu', 'Home', 'Squash');
+  await watch.swipeBack();
+  await watch.tap('Resume');
   await watch.expectCalls('30', '0');
   await watch.tap(
     'Menu',

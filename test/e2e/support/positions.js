@@ -30,6 +30,7 @@ export const CROWDED_POSITIONS = {
     rallies: gamesAll(4) + myGames(2) + gamesAll(2) + 'mom',
   },
   fiveSets: FIVE_SETS,
+  defaults: {sport: 'squash', opponentLabel: 'Opponent', rallies: 'o'},
   hint: {sport: 'padel', rallies: myGames(1)},
   tiebreak: {
     sport: 'padel',

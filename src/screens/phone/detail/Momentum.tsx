@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import Svg, {ClipPath, Defs, G, Line, Path, Rect} from 'react-native-svg';
 import {Label} from '../../../components/Label';
 import {usePalette} from '../../../components/PaletteScope';
-import {SPORTS} from '../../../constants/sports';
 import {momentumOf, type TimelineGame} from '../../../engine';
 import type {Match} from '../../../models/match';
+import {nameOfSet} from '../../../utils/scoreWords';
 import {Card, useCardWidth} from '../parts/Card';
 
 const HEIGHT = 110;
@@ -100,9 +100,7 @@ export function Momentum({
               tone="quiet"
               className="text-center"
               style={{width: rallies * perRally}}>
-              {isCrowded
-                ? index + 1
-                : t(`unit.${SPORTS[match.sport].unit}`, {number: index + 1})}
+              {isCrowded ? index + 1 : nameOfSet(match.sport, index)}
             </Label>
           ))}
         </View>

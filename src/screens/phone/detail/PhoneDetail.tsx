@@ -18,7 +18,8 @@ import type {PhoneScreenProps} from '../routes';
 import {Momentum} from './Momentum';
 import {RenameForm} from './RenameForm';
 import {ShareButton} from './ShareButton';
-import {linesOf, TimelineFoot, TimelineHead, TimelineRow} from './Timeline';
+import {TimelineFoot, TimelineHead, TimelineRow} from './Timeline';
+import {linesOf} from './timelineLines';
 
 export function PhoneDetail({navigation, route}: PhoneScreenProps<'Detail'>) {
   const {t} = useTranslation();

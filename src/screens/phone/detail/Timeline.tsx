@@ -3,40 +3,15 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {SPORTS} from '../../../constants/sports';
-import type {TimelineGame, TimelineRally} from '../../../engine';
+import type {TimelineGame} from '../../../engine';
 import type {Match, MatchRecord} from '../../../models/match';
 import {SIDES} from '../../../models/side';
 import {dotted} from '../../../utils/phrases';
-import {namesIn, writeScore} from '../../../utils/scoreWords';
+import {nameOfSet, namesIn, writeScore} from '../../../utils/scoreWords';
 import {SideName} from '../parts/SideName';
 import {Tag} from '../parts/Tag';
 import {CHIP, markName, MARKS, RallyChip} from './RallyChip';
-
-/** One line of chips. The timeline is cut into these so that a list draws only the ones in view. */
-export interface TimelineLine {
-  game: TimelineGame;
-  rallies: TimelineRally[];
-  opensGame: boolean;
-  opensSet: boolean;
-}
-
-export function linesOf(games: TimelineGame[], width: number): TimelineLine[] {
-  const perLine = Math.max(
-    1,
-    Math.floor((width + CHIP.gap) / (CHIP.width + CHIP.gap)),
-  );
-  return games.flatMap((game, index) =>
-    Array.from(
-      {length: Math.ceil(game.rallies.length / perLine)},
-      (_, line) => ({
-        game,
-        rallies: game.rallies.slice(line * perLine, (line + 1) * perLine),
-        opensGame: line === 0,
-        opensSet: line === 0 && games[index - 1]?.set !== game.set,
-      }),
-    ),
-  );
-}
+import type {TimelineLine} from './timelineLines';
 
 /** The top of the timeline's card, with the key to its marks. */
 export function TimelineHead({record: {match, rules}}: {record: MatchRecord}) {
@@ -111,7 +86,7 @@ export const TimelineRow = memo(function TimelineRow({
     <View className="gap-1 border-x border-rim bg-card px-4 pt-1">
       {line.opensSet && (
         <Label headingLevel={3} weight="bold" className="-mb-1.5 mt-4">
-          {t(`unit.${SPORTS[match.sport].unit}`, {number: line.game.set + 1})}
+          {nameOfSet(match.sport, line.game.set)}
         </Label>
       )}
       {line.opensGame && <GameHeading game={line.game} match={match} />}

@@ -80,7 +80,7 @@ export function PhoneHistory() {
             />
             <ResumeCard />
             {entries.length > 0 && <Chips field={filter} />}
-            {items.length > 0 && <Troubles />}
+            <Troubles />
           </View>
         }
         ListEmptyComponent={

@@ -11,7 +11,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Label} from '../../../components/Label';
 import {usePalette} from '../../../components/PaletteScope';
-import {usePageScroll} from './Backdrop';
+import {usePageScroll} from './usePageScroll';
 import {RoundButton} from './RoundButton';
 
 const SOLID_AFTER_DP = 50;

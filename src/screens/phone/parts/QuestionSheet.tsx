@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Label} from '../../../components/Label';
-import {PillButton, type Question} from '../../../components/PillButton';
+import {PillButton} from '../../../components/PillButton';
+import type {Question} from '../../../hooks/useQuestion';
 import {Sheet} from './Sheet';
 
 export const QuestionBody = ({question}: {question: Question}) => (

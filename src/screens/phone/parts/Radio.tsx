@@ -1,7 +1,7 @@
 import type {ChoiceField} from '../../../components/form/fields';
 import {Tappable, type TappableProps} from '../../../components/Tappable';
 
-interface Props extends Pick<TappableProps, 'className' | 'children'> {
+interface Props extends Omit<TappableProps, 'onPress'> {
   option: ChoiceField['options'][number];
 }
 

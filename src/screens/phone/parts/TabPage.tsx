@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {DOCK, type ColorRole} from '../../../constants/tokens';
-import {Backdrop, usePageScroll} from './Backdrop';
+import {Backdrop} from './Backdrop';
+import {usePageScroll} from './usePageScroll';
 
 export const useTabScroll = () => usePageScroll(DOCK.height + DOCK.margin);
 

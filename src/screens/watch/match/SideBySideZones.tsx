@@ -51,13 +51,13 @@ function Name({side}: {side: Side}) {
         <DialText
           tone="ink"
           numberOfLines={1}
-          className="shrink tracking-[-0.2px]">
+          className="shrink tracking-[-0.4px]">
           {player.name}
         </DialText>
         <SetDots
           won={player.setsWon}
           needed={player.setsToWin}
-          size={(player.setsToWin > 2 ? 5 : 6) * scale}
+          size={(player.setsToWin > 2 ? 4.5 : 6) * scale}
         />
       </>
     )
@@ -75,7 +75,7 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
           isCovered || banner
             ? 'hidden'
             : clsx(
-                'max-w-full items-center gap-1',
+                'max-w-full items-center gap-[3px]',
                 side === 'me' ? 'flex-row' : 'flex-row-reverse pr-2',
               )
         }>

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import {Glow} from '../../../components/Glow';
 import {SetScores} from '../../../components/score/SetScores';
 import {OUTCOME_HUE, OUTCOME_TONE} from '../../../components/score/sideColors';
-import {useIsUnsaved} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
 import type {WorkoutSummary} from '../../../models/workout';
 import {matchFigures, workoutFigures} from '../../../utils/figures';
@@ -12,6 +11,7 @@ import {outcomeOf, writeOutcome, writeSets} from '../../../utils/scoreWords';
 import {FigureTiles} from './FigureTiles';
 import {WatchPage} from './WatchPage';
 import {WatchNote, WatchTitle} from './WatchText';
+import {UnsavedNote} from './WatchTroubles';
 
 interface Props {
   entry: HistoryEntry;
@@ -23,7 +23,6 @@ interface Props {
 
 /** A page that opens with a match's outcome, scores and figures. */
 export function WatchResult({entry, workout, actions, children}: Props) {
-  const isUnsaved = useIsUnsaved();
   const outcome = outcomeOf(entry.match);
   return (
     <>
@@ -46,9 +45,7 @@ export function WatchResult({entry, workout, actions, children}: Props) {
             <SetScores scores={writeSets(entry.digest)} centred />
           </View>
         </View>
-        {isUnsaved && (
-          <WatchNote tone="dangerText">{t('notice.saveFailed')}</WatchNote>
-        )}
+        <UnsavedNote />
         <FigureTiles figures={matchFigures(entry)} />
         {entry.match.workoutStatus === 'notRecorded' && (
           <WatchNote>{t('workout.notRecorded')}</WatchNote>

@@ -4,7 +4,7 @@ import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import {Label} from '../../../components/Label';
 import {useNoticeToasts} from '../../../hooks/useNoticeToasts';
 
-/** One short line below the score. Taps go through it, and a screen reader hears the whole notice. */
+/** One short line above the score. Taps go through it, and a screen reader hears the whole notice. */
 const pill = ({type, text1, text2, isVisible}: ToastConfigParams<unknown>) =>
   isVisible && (
     <View
@@ -12,7 +12,7 @@ const pill = ({type, text1, text2, isVisible}: ToastConfigParams<unknown>) =>
       aria-live="assertive"
       aria-label={text1}
       className={clsx(
-        'pointer-events-none rounded-full px-2.5 py-1.5',
+        'pointer-events-none rounded-full px-1.5 py-0.5',
         type === 'error' ? 'bg-danger' : 'bg-hint',
       )}>
       <Label size={12} weight="semibold" tone="ink">
@@ -25,12 +25,5 @@ const config = {info: pill, error: pill};
 
 export function WatchToasts() {
   useNoticeToasts();
-  return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={18}
-      swipeable={false}
-    />
-  );
+  return <Toast config={config} topOffset={7} swipeable={false} />;
 }

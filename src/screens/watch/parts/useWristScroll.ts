@@ -1,7 +1,7 @@
 import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWindowDimensions, type ScrollViewProps} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
-import {IsOnTop} from './Layer';
+import {IsOnTop} from './StackedPage';
 import {useShell} from './shell';
 
 /** A scroll event this soon after a turn of the crown may describe an earlier turn. */

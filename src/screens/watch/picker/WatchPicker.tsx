@@ -7,6 +7,7 @@ import type {Sport} from '../../../models/sport';
 import {writePosition} from '../../../utils/scoreWords';
 import {WatchPage} from '../parts/WatchPage';
 import {WatchRow} from '../parts/WatchRow';
+import {UnsavedNote} from '../parts/WatchTroubles';
 import {WithQuestion} from '../parts/WithQuestion';
 
 const SECTIONS = ['history', 'statistics', 'settings'] as const;
@@ -25,6 +26,7 @@ export function WatchPicker({onPick, onResume, onOpen}: Props) {
   return (
     <WithQuestion question={question}>
       <WatchPage title={t('app.name')}>
+        <UnsavedNote />
         {inPlay && (
           <WatchRow
             icon="play"

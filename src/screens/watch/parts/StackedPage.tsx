@@ -10,7 +10,7 @@ const Frozen = memo(
 );
 
 /** A page that keeps its state, but not the screen or the crown, while another covers it. */
-export function Layer({
+export function StackedPage({
   covered,
   children,
 }: {
