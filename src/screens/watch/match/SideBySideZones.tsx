@@ -57,7 +57,8 @@ function Name({side}: {side: Side}) {
         <SetDots
           won={player.setsWon}
           needed={player.setsToWin}
-          size={(player.setsToWin > 2 ? 4.5 : 6) * scale}
+          size={6 * scale}
+          perRow={2}
         />
       </>
     )
@@ -76,7 +77,7 @@ function Caption({side, children}: {side: Side; children: ReactNode}) {
             ? 'hidden'
             : clsx(
                 'max-w-full items-center gap-[3px]',
-                side === 'me' ? 'flex-row' : 'flex-row-reverse pr-2',
+                side === 'me' ? 'flex-row' : 'flex-row-reverse pl-[3px] pr-1.5',
               )
         }>
         {children}

@@ -51,7 +51,7 @@ function ServeTile({side}: {side: Side}) {
       <View
         testID="serve"
         className="items-center rounded-[12px] bg-ink pb-0.5 pt-1"
-        style={{width: 51 * scale}}>
+        style={{width: 50 * scale, marginLeft: 2 * scale}}>
         <ServingCourt side={side} />
         {partner !== null && (
           <DialText tone="chalk" weight="regular" className="tracking-[-0.4px]">
