@@ -3,7 +3,7 @@ import type {ServeChoice} from '../models/serve';
 import {bySide, type BySide, type Side} from '../models/side';
 import type {RuleBook} from './ruleBook';
 import {callsOf} from './scoring/calls';
-import {currentSet, type Prize, type Score} from './scoring/score';
+import {copyOf, currentSet, type Prize, type Score} from './scoring/score';
 import {isSetOpening, openChoices} from './serve/choices';
 import {nextServe, type Serve} from './serve/serve';
 import {isBreakPoint, namePrize, stakeOf, type Stakes} from './stakes';
@@ -32,7 +32,7 @@ export function positionOf(state: MatchState, book: RuleBook): Position {
   return {
     winner: score.winner,
     rallies,
-    score: {...score},
+    score: copyOf(score),
     calls: callsOf(score),
     openSet: isSetOpening(state) ? null : currentSet(score, rules),
     serve: nextServe(state, book),

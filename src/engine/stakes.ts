@@ -1,7 +1,7 @@
 import {otherSide, SIDES, type BySide, type Side} from '../models/side';
 import {canScore} from './play';
 import type {RuleBook} from './ruleBook';
-import {addPoint, PRIZES, type Prize} from './scoring/score';
+import {addPoint, copyOf, PRIZES, type Prize} from './scoring/score';
 import type {MatchState} from './state';
 
 export type Stakes = BySide<Prize | null>;
@@ -13,7 +13,7 @@ export const namePrize = (prize: Prize | null, book: RuleBook) =>
 /** What `side` would win by the next rally, found by giving it the point on a copy of the score. */
 export function stakeOf(state: MatchState, side: Side, book: RuleBook) {
   if (state.score.winner || !canScore(state, side, book)) return null;
-  return namePrize(addPoint({...state.score}, side, state.rules), book);
+  return namePrize(addPoint(copyOf(state.score), side, state.rules), book);
 }
 
 export const isBreakPoint = (state: MatchState, book: RuleBook) =>

@@ -19,3 +19,9 @@ export const plusOne = (
   {me, opp}: BySide<number>,
   side: Side,
 ): BySide<number> => (side === 'me' ? {me: me + 1, opp} : {me, opp: opp + 1});
+
+/** `plusOne` in place, for what the replay counts at every rally. */
+export function countOne(count: BySide<number>, side: Side) {
+  if (side === 'me') count.me++;
+  else count.opp++;
+}

@@ -1,6 +1,12 @@
 import type {SetResult} from '../../models/digest';
 import type {Rules} from '../../models/rules';
-import {NIL_ALL, plusOne, type BySide, type Side} from '../../models/side';
+import {
+  countOne,
+  NIL_ALL,
+  plusOne,
+  type BySide,
+  type Side,
+} from '../../models/side';
 import type {Format} from './format';
 import {gameSet} from './gameSet';
 import {isRaceOver, type Race} from './race';
@@ -10,7 +16,6 @@ import {rally} from './rally';
 export const PRIZES = ['game', 'set', 'match'] as const;
 export type Prize = (typeof PRIZES)[number];
 
-/** Fields are replaced and their values never changed, so a shallow copy is a full one. */
 export interface Score {
   race: Race;
   points: BySide<number>;
@@ -31,11 +36,17 @@ export const isDecider = (rules: Rules, sets: SetResult[]) =>
 
 export const openingScore = (rules: Rules): Score => ({
   race: formatOf(rules).nextRace(rules, NIL_ALL, isDecider(rules, [])),
-  points: NIL_ALL,
+  points: {me: 0, opp: 0},
   games: NIL_ALL,
   setsWon: NIL_ALL,
   sets: [],
   winner: null,
+});
+
+/** Only `points` is ever changed in place. */
+export const copyOf = (score: Score): Score => ({
+  ...score,
+  points: {me: score.points.me, opp: score.points.opp},
 });
 
 /** The set in play, as it stands. */
@@ -44,15 +55,19 @@ export const currentSet = ({race, games, points}: Score, rules: Rules) =>
 
 /** Gives `side` a point and returns the most that it won by it. */
 export function addPoint(score: Score, side: Side, rules: Rules): Prize | null {
-  score.points = plusOne(score.points, side);
-  if (!isRaceOver(score.race, score.points)) return null;
+  countOne(score.points, side);
+  return isRaceOver(score.race, score.points)
+    ? addGame(score, side, rules)
+    : null;
+}
 
+function addGame(score: Score, side: Side, rules: Rules): Prize {
   const format = formatOf(rules);
   score.games = plusOne(score.games, side);
   const prize = format.isSetOver(score.race, score.games)
     ? addSet(score, side, rules)
     : 'game';
-  score.points = NIL_ALL;
+  score.points = {me: 0, opp: 0};
   score.race = format.nextRace(
     rules,
     score.games,

@@ -4,13 +4,7 @@ import {
   type Court,
   type Partner,
 } from '../../models/serve';
-import {
-  NIL_ALL,
-  otherSide,
-  plusOne,
-  type BySide,
-  type Side,
-} from '../../models/side';
+import {countOne, otherSide, type BySide, type Side} from '../../models/side';
 import type {RuleBook} from '../ruleBook';
 import type {MatchState, ServeState} from '../state';
 import {serverNumber} from './rotation';
@@ -34,7 +28,7 @@ export const openingServe = (
   turns: 0,
   turnRallies: 0,
   turnLosses: 0,
-  holds: NIL_ALL,
+  holds: {me: 0, opp: 0},
   lead,
   courtSwapped: false,
 });
@@ -49,7 +43,7 @@ export const swapLead = (
 export function continueGame(state: MatchState, winner: Side, book: RuleBook) {
   const {serve} = state;
   serve.turnRallies++;
-  if (winner === serve.side) serve.holds = plusOne(serve.holds, winner);
+  if (winner === serve.side) countOne(serve.holds, winner);
   else serve.turnLosses++;
 
   if (book.passesServe(state)) {
