@@ -4,6 +4,9 @@ import type {Services} from '../services';
 import {openTapside, type Tapside} from '../store/openTapside';
 import {CurrentTapside} from './useStores';
 
+/** A resumed match gets this long to reach the screen before the history is read. */
+const RESUME_FIRST_MS = 1000;
+
 /** Opens the stores over a device's services, and shows its children once the live match is known. */
 export function TapsideScope({
   services,
@@ -22,10 +25,13 @@ export function TapsideScope({
 
   useEffect(() => {
     if (!app) return;
-    const firstFrame = requestAnimationFrame(app.catchUp);
+    const headStart = setTimeout(
+      app.catchUp,
+      app.live.getState().current ? RESUME_FIRST_MS : 0,
+    );
     const foreground = AppState.addEventListener('change', app.retryWrites);
     return () => {
-      cancelAnimationFrame(firstFrame);
+      clearTimeout(headStart);
       foreground.remove();
     };
   }, [app]);
