@@ -60,8 +60,11 @@ function serveMarkerOf(
   };
 }
 
-export const writeServe = (record: MatchRecord, position: Position) =>
-  `${namesIn(record.match)[position.serve.side]}: ${serveMarkerOf(record, position).full.join(', ')}`;
+export const writeServe = (
+  record: MatchRecord,
+  position: Position,
+  marker = serveMarkerOf(record, position),
+) => `${namesIn(record.match)[position.serve.side]}: ${marker.full.join(', ')}`;
 
 function phaseOf({rules}: MatchRecord, {score: {race, points}}: Position) {
   if (race.kind === 'tiebreak' || race.kind === 'matchTiebreak')
@@ -115,7 +118,7 @@ export function scoreboardOf(
     spoken: phrases(
       position.lastPrize && writePosition(position).join(', '),
       `${names.me} ${calls.me}, ${names.opp} ${calls.opp}`,
-      writeServe(record, position),
+      writeServe(record, position, marker),
       threeNumberCall,
       banner && `${stake}: ${banner.sides.map(side => names[side]).join(', ')}`,
       hint,

@@ -2,15 +2,17 @@ import type {HistoryEntry} from '../../models/digest';
 import type {Sport} from '../../models/sport';
 import type {WinLoss} from './rates';
 
-/** The matches that statistics count: finished ones, of one sport or (null) of all. */
+/** The matches of one sport, or (null) of all. */
+export const ofSport = (
+  entries: readonly HistoryEntry[],
+  sport: Sport | null,
+) => (sport ? entries.filter(({match}) => match.sport === sport) : entries);
+
+/** Statistics count finished matches only. */
 export const countedMatches = (
   entries: readonly HistoryEntry[],
   sport: Sport | null,
-) =>
-  entries.filter(
-    ({match}) =>
-      match.state === 'finished' && (sport === null || match.sport === sport),
-  );
+) => ofSport(entries, sport).filter(({match}) => match.state === 'finished');
 
 export function resultsOf(finished: readonly HistoryEntry[]): WinLoss {
   const won = finished.filter(({match}) => match.winner === 'me').length;

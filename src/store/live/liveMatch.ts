@@ -102,7 +102,7 @@ export function createLiveMatchStore(
     if (current) playCue(haptics, cueAfterPoint(winner, current.position));
   }
 
-  /** The result may have synced already, so it is deleted everywhere and play goes on under a new id. */
+  /** Play goes on under a new id, because Undo deletes the result, which may have synced already. */
   function reopen(record: MatchRecord) {
     const {id, workoutStatus, opponentLabel} = record.match;
     const saved = history.getState().entries.find(({match}) => match.id === id);

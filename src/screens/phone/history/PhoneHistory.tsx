@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {PillButton} from '../../../components/PillButton';
-import {groupByMonth} from '../../../engine/statistics';
+import {groupByMonth, ofSport} from '../../../engine/statistics';
 import {useSportFilter} from '../../../hooks/useSportFilter';
 import {useHistory} from '../../../hooks/useStores';
 import type {HistoryEntry} from '../../../models/digest';
@@ -49,12 +49,10 @@ export function PhoneHistory() {
   // A new filter draws one screenful first, and not the list's whole window.
   const isNewFilter = useDeferredValue(sport) !== sport;
 
-  const items = useMemo((): Item[] => {
-    const shown = sport
-      ? entries.filter(({match}) => match.sport === sport)
-      : entries;
-    return [...groupByMonth(shown)].flat(2);
-  }, [entries, sport]);
+  const items = useMemo(
+    (): Item[] => [...groupByMonth(ofSport(entries, sport))].flat(2),
+    [entries, sport],
+  );
 
   return (
     <Backdrop hue="me">
