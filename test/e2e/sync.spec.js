@@ -65,3 +65,20 @@ test('the sample season goes onto the watch and on to the phone', async ({
   await top.tap('Load sample season');
   await expect(phone.root.getByRole('alert')).toHaveText('48 matches synced');
 });
+
+test("a layout set on the phone does not move the watch's zones during play", async ({
+  open,
+  watch,
+  phone,
+}) => {
+  const isStacked = async () =>
+    (await watch.zone('me').boundingBox()).x ===
+    (await watch.zone('opp').boundingBox()).x;
+  await open({watch: {played: [{sport: 'tennis', rallies: 'm'}]}});
+  await phone.tab('Settings');
+  await phone.option('Watch score layout', 'Stacked').click();
+  await expect(phone.part('sync')).toContainText(/None.*\d\d:\d\d/);
+  expect(await isStacked()).toBe(false);
+  await watch.tap('Menu', 'Home', 'Resume');
+  expect(await isStacked()).toBe(true);
+});

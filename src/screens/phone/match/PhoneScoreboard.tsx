@@ -3,7 +3,8 @@ import {t} from 'i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {Label} from '../../../components/Label';
 import {useScoreboard} from '../../../hooks/useScoreboard';
-import {useIsUnsaved, useSettings} from '../../../hooks/useStores';
+import {useScoreLayout} from '../../../hooks/useScoreLayout';
+import {useIsUnsaved} from '../../../hooks/useStores';
 import {SIDES} from '../../../models/side';
 import {dotted} from '../../../utils/phrases';
 import {SpokenScore} from '../../scoring/SpokenScore';
@@ -40,8 +41,7 @@ function RunningScore() {
 export function PhoneScoreboard() {
   const isTooLowToStack = useWindowDimensions().height < LEAST_STACKED_DP;
   const narrow =
-    useSettings(state => state.phoneLayout === 'sideBySide') &&
-    !isTooLowToStack;
+    useScoreLayout('phoneLayout') === 'sideBySide' && !isTooLowToStack;
   return (
     <>
       <RunningScore />

@@ -2,7 +2,7 @@ import {useWindowDimensions} from 'react-native';
 import {Label} from '../../../components/Label';
 import {MenuGestures} from '../../../components/score/MenuGestures';
 import {useScoreboard} from '../../../hooks/useScoreboard';
-import {useSettings} from '../../../hooks/useStores';
+import {useScoreLayout} from '../../../hooks/useScoreLayout';
 import {SpokenScore} from '../../scoring/SpokenScore';
 import {DIAL_DP, DialScale} from './dial';
 import {DialFoot} from './DialFoot';
@@ -12,7 +12,7 @@ import {StackedZones} from './StackedZones';
 
 export function WatchMatch({onMenu}: {onMenu(): void}) {
   const {width} = useWindowDimensions();
-  const isStacked = useSettings(state => state.watchLayout === 'stacked');
+  const isStacked = useScoreLayout('watchLayout') === 'stacked';
   const title = useScoreboard(board => board.title);
 
   return (
